@@ -1,0 +1,44 @@
+"""Connects the domains to the application. Models are found by `vitrine.migrations`."""
+
+from vitrine.auth.router import router as auth_router
+from vitrine.auth.service import delete_old_codes
+from vitrine.cabinets.router import router as cabinets_router
+from vitrine.commands.router import router as commands_router
+from vitrine.commands.service import delete_old_commands
+from vitrine.context import Hooks
+from vitrine.health.router import router as health_router
+from vitrine.pairing.router import router as pairing_router
+from vitrine.pairing.service import delete_old_pairings
+from vitrine.readings.retention import delete_old_readings
+from vitrine.readings.router import router as readings_router
+from vitrine.scheduler import Job
+from vitrine.tokens.service import delete_expired_tokens
+from vitrine.users.router import router as users_router
+
+# Routes are matched in this order, so the busiest come first.
+ROUTERS = [
+    readings_router,
+    commands_router,
+    cabinets_router,
+    pairing_router,
+    auth_router,
+    users_router,
+    health_router,
+]
+
+JOBS = [
+    Job(delete_old_readings, "7 * * * *"),
+    Job(delete_old_codes, "17 * * * *"),
+    Job(delete_old_commands, "27 3 * * *"),
+    Job(delete_old_pairings, "37 3 * * *"),
+    Job(delete_expired_tokens, "47 3 * * *"),
+]
+
+HOOKS = Hooks(
+    count_points=[],
+    on_cabinet_created=[],
+    on_reading_out_of_range=[],
+)
+
+# Paths whose body limit differs from `body_limit.MAX_BODY_BYTES`.
+MAX_BODY_BYTES_BY_PATH: dict[str, int] = {}
