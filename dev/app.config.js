@@ -8,5 +8,5 @@ const config = JSON.parse(JSON.stringify(expo), (_key, value) =>
 module.exports = {
   ...config,
   platforms: [...config.platforms, 'web'],
-  web: { output: 'single', favicon: config.icon },
+  web: { output: 'single', favicon: require.resolve(config.icon) },
 };
