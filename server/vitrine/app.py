@@ -42,8 +42,7 @@ def create_api() -> FastAPI:
         responses=ERROR_RESPONSES,
         separate_input_output_schemas=False,
         generate_unique_id_function=lambda route: to_camel(route.name),
-        docs_url=None,
-        redoc_url=None,
+        docs=None,
     )
     app.add_middleware(BodyLimitMiddleware, max_bytes_by_path=registry.MAX_BODY_BYTES_BY_PATH)
     add_error_handlers(app)
@@ -58,7 +57,7 @@ def create_app(
     mailer: Mailer | None = None,
     generate_code: CodeGenerator = generate_random_code,
 ) -> FastAPI:
-    settings = settings or load_settings()
+    settings = settings or load_settings(Settings)
     mailer = mailer or SmtpMailer(settings)
     app = create_api()
     app.state.context = AppContext(settings, clock, mailer, generate_code, registry.HOOKS)

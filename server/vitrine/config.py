@@ -1,6 +1,6 @@
 """Settings, read from environment variables of the same name in upper case."""
 
-from typing import Annotated
+from typing import Annotated, TypeVar
 
 from pydantic import AnyUrl, Field, HttpUrl, PositiveInt, SecretStr, UrlConstraints, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
@@ -29,10 +29,13 @@ class Settings(DatabaseSettings):
     )
 
 
-def load_settings() -> Settings:
+SettingsT = TypeVar("SettingsT", bound=BaseSettings)
+
+
+def load_settings(settings_class: type[SettingsT]) -> SettingsT:
     """Read the environment, or exit with the name of each missing or invalid variable."""
     try:
-        return Settings()
+        return settings_class()
     except ValidationError as error:
         problems = (f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors())
         raise SystemExit(f"Invalid environment. {'; '.join(problems)}") from None

@@ -5,7 +5,7 @@ from datetime import UTC, datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import DateTime, Interval, Row, bindparam, func, select
+from sqlalchemy import DateTime, Interval, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from vitrine.cabinets.models import CabinetRow
@@ -121,7 +121,7 @@ async def _get_bucket_chart(
     )
 
 
-def _transpose_rows(rows: Sequence[Row[Any]], column_count: int) -> list[tuple[Any, ...]]:
+def _transpose_rows(rows: Sequence[Sequence[Any]], column_count: int) -> list[tuple[Any, ...]]:
     return list(zip(*rows, strict=True)) or [()] * column_count
 
 

@@ -1,0 +1,1 @@
+"""Simulated cabinets. They use only the device protocol and import nothing from `vitrine`."""
