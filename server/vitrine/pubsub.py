@@ -75,6 +75,7 @@ class Listener:
     async def _listen_until_disconnected(self) -> None:
         connection = await connect_to_database(self._database_url)
         try:
+            await connection.execute("SET application_name = 'vitrine-listener'")
             terminated = asyncio.Event()
             connection.add_termination_listener(lambda _: terminated.set())
             await connection.add_listener(

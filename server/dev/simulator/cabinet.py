@@ -133,6 +133,7 @@ class SimulatedCabinet:
                 await self._send_acks()
                 await self._poll_commands()
             except httpx.HTTPError:
+                self._last_sequence = 0
                 await asyncio.sleep(RETRY_DELAY_SECONDS)
 
     async def _try_request(self, send_request: Callable[[], Awaitable[None]]) -> None:

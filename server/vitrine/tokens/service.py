@@ -30,7 +30,7 @@ def issue_token(context: AppContext, session: AsyncSession, user_id: UUID) -> st
     row = TokenRow(id=uuid4(), owner_id=user_id, expires_at=context.clock() + TOKEN_LIFETIME)
     session.add(row)
     claims = {"sub": str(user_id), "jti": str(row.id), "exp": row.expires_at}
-    return jwt.encode(claims, context.settings.jwt_secret.get_secret_value(), ALGORITHM)
+    return jwt.encode(claims, _load_key(context), ALGORITHM)
 
 
 async def authenticate_token(context: AppContext, token: str) -> Identity:
@@ -38,7 +38,7 @@ async def authenticate_token(context: AppContext, token: str) -> Identity:
         # PyJWT would compare `exp` with the system time; the query uses the context's clock.
         claims = jwt.decode(
             token,
-            context.settings.jwt_secret.get_secret_value(),
+            _load_key(context),
             algorithms=[ALGORITHM],
             options={"require": ["jti"], "verify_exp": False},
         )
@@ -63,3 +63,7 @@ async def revoke_token(session: AsyncSession, token_id: UUID) -> None:
 async def delete_expired_tokens(context: AppContext) -> None:
     async with context.engine.begin() as connection:
         await connection.execute(delete(TokenRow).where(TokenRow.expires_at <= context.clock()))
+
+
+def _load_key(context: AppContext) -> jwt.Key:
+    return jwt.Key.from_secret(context.settings.jwt_secret.get_secret_value(), ALGORITHM)

@@ -1,0 +1,6 @@
+pytest_plugins = [
+    "tests.fixtures.database",
+    "tests.fixtures.application",
+    "tests.fixtures.accounts",
+    "tests.fixtures.cabinets",
+]
