@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
+
+import { getTintColor, type ColorName } from '../theme/colors';
+import { radii, spacing } from '../theme/dimensions';
+import { Icon, type IconName } from './Icon';
+import { Column } from './layout';
+import { LinkButton } from './LinkButton';
+import { Text } from './Text';
+
+interface Props {
+  icon: IconName;
+  message: string;
+  color?: ColorName;
+  action?: { label: string; onPress: () => void };
+}
+
+export function Banner({ icon, message, color = 'primary', action }: Props): ReactElement {
+  return (
+    <Container aria-live="polite" $color={color}>
+      <Icon name={icon} color={color} size={22} />
+      <Column $fill>
+        <Text variant="detail">{message}</Text>
+      </Column>
+      {action && (
+        <ActionContainer>
+          <LinkButton {...action} />
+        </ActionContainer>
+      )}
+    </Container>
+  );
+}
+
+const Container = styled.View<{ $color: ColorName }>`
+  flex-direction: row;
+  align-items: center;
+  gap: ${spacing.md}px;
+  padding: ${spacing.md}px ${spacing.lg}px;
+  border-radius: ${radii.card}px;
+  background-color: ${({ theme, $color }) => getTintColor(theme.colors[$color])};
+`;
+
+const ActionContainer = styled.View`
+  max-width: 40%;
+`;

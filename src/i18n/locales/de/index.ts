@@ -1,0 +1,10 @@
+import auth from './auth.json';
+import cabinets from './cabinets.json';
+import common from './common.json';
+import errors from './errors.json';
+import home from './home.json';
+import items from './items.json';
+import pairing from './pairing.json';
+import reminders from './reminders.json';
+
+export default { auth, cabinets, common, errors, home, items, pairing, reminders };

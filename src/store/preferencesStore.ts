@@ -1,0 +1,20 @@
+import { create } from 'zustand';
+
+import type { User } from '../api/schema';
+import { i18n } from '../i18n';
+import { getDeviceDefaults } from '../i18n/deviceDefaults';
+
+interface Preferences extends Pick<User, 'locale' | 'unit'> {
+  appearance: 'system' | 'light' | 'dark';
+}
+
+/** The display preferences in effect: the phone's until an account supplies its own. */
+export const usePreferencesStore = create<Preferences>(() => {
+  const { locale, unit } = getDeviceDefaults();
+  return { locale, unit, appearance: 'system' };
+});
+
+export function applyUserPreferences({ locale, unit }: User): void {
+  if (locale !== i18n.language) void i18n.changeLanguage(locale);
+  usePreferencesStore.setState({ locale, unit });
+}
