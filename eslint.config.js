@@ -14,6 +14,7 @@ const DOMAIN_DIRECTORIES = [
   'reminders',
   'reports',
   'tastings',
+  'users',
 ];
 
 const toSourcePaths = (directories) => directories.map((directory) => `./src/${directory}`);

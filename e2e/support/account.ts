@@ -2,16 +2,14 @@ import { randomBytes } from 'node:crypto';
 
 import type { BrowserContext } from '@playwright/test';
 
-import type { User } from '../../src/api/schema';
+import type { Locale, SignInResult } from '../../src/api/schema';
 import type { Backend } from './backend';
 import { JsonClient } from './jsonClient';
 
 const SESSION_STORAGE_KEY = 'vitrine.session';
 
-export interface Account {
+export interface Account extends SignInResult {
   email: string;
-  token: string;
-  user: User;
   /** An API client that sends this account's token. */
   api: JsonClient;
 }
@@ -21,11 +19,11 @@ export function createEmail(): string {
 }
 
 /** Signs up a new user through the API, with the mailed code. */
-export async function createAccount(backend: Backend, locale = 'en'): Promise<Account> {
+export async function createAccount(backend: Backend, locale: Locale = 'en'): Promise<Account> {
   const email = createEmail();
   await backend.api.post('/auth/code', { email });
   const code = await backend.readMailedCode(email);
-  const { token, user } = await backend.api.post<Pick<Account, 'token' | 'user'>>('/auth/verify', {
+  const { token, user } = await backend.api.post<SignInResult>('/auth/verify', {
     email,
     code,
     locale,

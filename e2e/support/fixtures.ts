@@ -2,6 +2,7 @@ import { writeFile } from 'node:fs/promises';
 
 import { expect, test as baseTest } from '@playwright/test';
 
+import type { Locale } from '../../src/api/schema';
 import { type Account, createAccount, storeSession } from './account';
 import { Backend } from './backend';
 import { startPreviewServer } from './previewServer';
@@ -12,7 +13,7 @@ const BACKEND_TIMEOUT_MS = 120_000;
 
 export interface LanguageOption {
   /** The language of `account` and `t`: a directory name in src/i18n/locales. */
-  language: string;
+  language: Locale;
 }
 
 interface TestFixtures extends LanguageOption {

@@ -2,7 +2,14 @@ import { randomBytes } from 'node:crypto';
 
 import { expect } from '@playwright/test';
 
-import type { Cabinet } from '../../src/api/schema';
+import type {
+  Cabinet,
+  DeviceCommand,
+  DeviceState,
+  NewCabinetPairing,
+  Pairing,
+  PairingResult,
+} from '../../src/api/schema';
 import type { Account } from './account';
 import type { Backend } from './backend';
 import { JsonClient } from './jsonClient';
@@ -18,8 +25,8 @@ export interface CabinetFaults {
   runHumid: boolean;
 }
 
-export type CabinetState = Pick<Cabinet, 'powerOn' | 'lightOn' | 'targetTempC' | 'targetHumidity'>;
-export type PairingOptions = Partial<Pick<Cabinet, 'name' | 'category'>>;
+export type CabinetState = Omit<DeviceState, 'version'>;
+export type PairingOptions = Partial<NewCabinetPairing>;
 
 /** Controls one cabinet in the simulator. */
 export class SimulatedCabinet {
@@ -38,6 +45,11 @@ export class SimulatedCabinet {
   /** Returns the state on the device, which the server may not have received yet. */
   async getState(): Promise<CabinetState> {
     return (await this.simulator.get<{ state: CabinetState }>('')).state;
+  }
+
+  /** Returns the commands that the device has received, oldest first. */
+  async listCommands(): Promise<DeviceCommand[]> {
+    return (await this.simulator.get<{ commands: DeviceCommand[] }>('')).commands;
   }
 
   async setFaults(faults: Partial<CabinetFaults>): Promise<void> {
@@ -68,7 +80,7 @@ export class PairedCabinet extends SimulatedCabinet {
   /** Pairs the cabinet as the app would, and waits for its first reading. */
   async pair({ name = 'Study humidor', category = 'cigar' }: PairingOptions): Promise<void> {
     const { api } = this.account;
-    const pairing = await api.post<{ id: string; pairingToken: string }>('/pairing', {
+    const pairing = await api.post<Pairing>('/pairing', {
       name,
       category,
     });
@@ -79,8 +91,8 @@ export class PairedCabinet extends SimulatedCabinet {
       pairingToken: pairing.pairingToken,
     });
     await expect(async () => {
-      const { cabinetId } = await api.post<{ cabinetId: string }>(`/pairing/${pairing.id}/status`);
-      this.id = cabinetId;
+      const { cabinetId } = await api.post<PairingResult>(`/pairing/${pairing.id}/status`);
+      this.id = cabinetId ?? '';
       expect((await this.getRecord())?.lastTempC).toEqual(expect.any(Number));
     }).toPass({ intervals: [100], timeout: 15_000 });
   }

@@ -1,0 +1,56 @@
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, type ComponentType, type ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { subscribeToDeviceState } from './src/api/deviceState';
+import { useAuthStore } from './src/auth/authStore';
+import { configureSession, restoreSession } from './src/auth/session';
+import { ConfirmationDialog } from './src/components/ConfirmationDialog';
+import { SnackbarHost } from './src/components/SnackbarHost';
+import { GatewaysContext, type Gateways } from './src/gateways/gateways';
+import { AuthSwitch } from './src/navigation/AuthSwitch';
+import { AppThemeProvider } from './src/theme/AppThemeProvider';
+import { fontAssets } from './src/theme/typography';
+
+interface AppOptions {
+  apiUrl: string;
+  gateways: Gateways;
+}
+
+/** Returns the root component. The entry point supplies everything that differs by environment. */
+export function createApp({ apiUrl, gateways }: AppOptions): ComponentType {
+  void SplashScreen.preventAutoHideAsync();
+  configureSession(apiUrl, gateways.tokenStorage);
+  subscribeToDeviceState();
+  void restoreSession();
+
+  return function App(): ReactElement | null {
+    const [areFontsLoaded, fontError] = useFonts(fontAssets);
+    const isSessionLoading = useAuthStore((state) => state.status === 'loading');
+    const isReady = (areFontsLoaded || fontError !== null) && !isSessionLoading;
+
+    useEffect(() => {
+      if (isReady) SplashScreen.hide();
+    }, [isReady]);
+
+    if (!isReady) return null;
+    return (
+      <GestureHandlerRootView style={{ flex: 1 }}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <KeyboardProvider>
+            <GatewaysContext value={gateways}>
+              <AppThemeProvider>
+                <AuthSwitch />
+                <SnackbarHost />
+                <ConfirmationDialog />
+              </AppThemeProvider>
+            </GatewaysContext>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    );
+  };
+}

@@ -1,0 +1,34 @@
+import * as SecureStore from 'expo-secure-store';
+
+import { createTokenStorageGateway } from '../../src/gateways/tokenStorageGateway';
+
+jest.mock('expo-secure-store', () => {
+  const values = new Map();
+  return {
+    AFTER_FIRST_UNLOCK: 'afterFirstUnlock',
+    getItemAsync: jest.fn(async (key) => values.get(key) ?? null),
+    setItemAsync: jest.fn(async (key, value) => values.set(key, value)),
+    deleteItemAsync: jest.fn(async (key) => values.delete(key)),
+  };
+});
+
+const session = { token: 'token-1', userId: 'user-1' };
+const gateway = createTokenStorageGateway();
+
+test('a saved session loads unchanged', async () => {
+  await gateway.saveSession(session);
+  expect(await gateway.loadSession()).toEqual(session);
+});
+
+test('a deleted session loads as null', async () => {
+  await gateway.saveSession(session);
+  await gateway.deleteSession();
+  expect(await gateway.loadSession()).toBeNull();
+});
+
+test('the token is readable while the phone is locked', async () => {
+  await gateway.saveSession(session);
+  expect(SecureStore.setItemAsync.mock.lastCall[2]).toEqual({
+    keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK,
+  });
+});

@@ -1,0 +1,18 @@
+import { createContext, use } from 'react';
+
+import type { HotspotGateway } from './hotspotGateway';
+import type { TokenStorageGateway } from './tokenStorageGateway';
+
+/** The phone capabilities that a test or the browser preview cannot run. */
+export interface Gateways {
+  hotspot: HotspotGateway;
+  tokenStorage: TokenStorageGateway;
+}
+
+export const GatewaysContext = createContext<Gateways | null>(null);
+
+export function useGateways(): Gateways {
+  const gateways = use(GatewaysContext);
+  if (!gateways) throw new Error('useGateways requires a GatewaysContext provider');
+  return gateways;
+}

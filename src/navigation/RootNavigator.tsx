@@ -1,0 +1,21 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { AddCabinetScreen } from '../screens/AddCabinetScreen';
+import { CabinetDetailScreen } from '../screens/CabinetDetailScreen';
+import { useUserPreferencesSync } from '../users/useUserPreferencesSync';
+import { TabNavigator } from './TabNavigator';
+import type { RootStackParamList } from './types';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export function RootNavigator(): ReactElement {
+  useUserPreferencesSync();
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="AddCabinet" component={AddCabinetScreen} />
+      <Stack.Screen name="CabinetDetail" component={CabinetDetailScreen} />
+    </Stack.Navigator>
+  );
+}

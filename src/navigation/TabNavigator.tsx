@@ -1,0 +1,32 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CollectionScreen } from '../screens/CollectionScreen';
+import { HomeScreen } from '../screens/HomeScreen';
+import { MoreScreen } from '../screens/MoreScreen';
+import { RemindersScreen } from '../screens/RemindersScreen';
+import { TabBar } from './TabBar';
+import type { TabParamList } from './types';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+export function TabNavigator(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tab.Screen name="Home" component={HomeScreen} options={{ title: t('tabs.home') }} />
+      <Tab.Screen
+        name="Collection"
+        component={CollectionScreen}
+        options={{ title: t('tabs.collection') }}
+      />
+      <Tab.Screen
+        name="Reminders"
+        component={RemindersScreen}
+        options={{ title: t('tabs.reminders') }}
+      />
+      <Tab.Screen name="More" component={MoreScreen} options={{ title: t('tabs.more') }} />
+    </Tab.Navigator>
+  );
+}

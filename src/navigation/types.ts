@@ -1,0 +1,35 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Home: undefined;
+  Collection: undefined;
+  Reminders: undefined;
+  More: undefined;
+};
+
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  AddCabinet: undefined;
+  CabinetDetail: { cabinetId: string };
+};
+
+export type SignInStackParamList = {
+  SignIn: undefined;
+  SignInCode: { email: string };
+};
+
+export type ScreenProps<RouteName extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  RouteName
+>;
+
+export type SignInScreenProps<RouteName extends keyof SignInStackParamList> =
+  NativeStackScreenProps<SignInStackParamList, RouteName>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging
+    interface RootParamList extends RootStackParamList {}
+  }
+}
