@@ -4,6 +4,7 @@ import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { createServer } from 'node:net';
+import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { EXPO_CLI_PATH, PYTHON_PATH, ROOT_DIRECTORY, SERVER_DIRECTORY } from './paths.mjs';
@@ -11,6 +12,8 @@ import { EXPO_CLI_PATH, PYTHON_PATH, ROOT_DIRECTORY, SERVER_DIRECTORY } from './
 const LOOPBACK_HOST = '127.0.0.1';
 const HEALTH_POLL_INTERVAL_MS = 100;
 const SHUTDOWN_TIMEOUT_MS = 5000;
+// Keeps simulated cabinets paired across restarts.
+const SIMULATOR_STATE_PATH = path.join(ROOT_DIRECTORY, '.simulator-state.json');
 
 const DATABASE_URL = process.env.DATABASE_URL ?? 'postgresql://127.0.0.1:5432/vitrine_dev';
 const API_HOST = process.env.API_HOST ?? '0.0.0.0';
@@ -100,7 +103,16 @@ await startServerModule(
   apiUrl,
 );
 await startServerModule(
-  ['dev.simulator', '--port', SIMULATOR_PORT, '--server-url', apiUrl, '--demo'],
+  [
+    'dev.simulator',
+    '--port',
+    SIMULATOR_PORT,
+    '--server-url',
+    apiUrl,
+    '--demo',
+    '--state-file',
+    SIMULATOR_STATE_PATH,
+  ],
   simulatorUrl,
 );
 // Expo owns the terminal's input, for its QR code and keys, and exits on Ctrl-C.
