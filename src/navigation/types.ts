@@ -10,7 +10,9 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  AddCabinet: undefined;
+  /** With `cabinetId`, pairs that cabinet again to change its Wi-Fi. */
+  AddCabinet: { cabinetId: string } | undefined;
+  CabinetSettings: { cabinetId: string };
   CabinetDetail: { cabinetId: string };
 };
 
