@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { AddCabinetScreen } from '../screens/AddCabinetScreen';
 import { CabinetDetailScreen } from '../screens/CabinetDetailScreen';
+import { CabinetSettingsScreen } from '../screens/CabinetSettingsScreen';
 import { useUserPreferencesSync } from '../users/useUserPreferencesSync';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
@@ -16,6 +17,7 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="AddCabinet" component={AddCabinetScreen} />
       <Stack.Screen name="CabinetDetail" component={CabinetDetailScreen} />
+      <Stack.Screen name="CabinetSettings" component={CabinetSettingsScreen} />
     </Stack.Navigator>
   );
 }
