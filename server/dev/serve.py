@@ -2,6 +2,7 @@
 
 import argparse
 import asyncio
+import logging
 from contextlib import suppress
 
 import httpx
@@ -25,6 +26,13 @@ def generate_dev_code(email: str) -> str:
 
 def print_mail(mail: Mail) -> None:
     print(f"Mail to {mail.to}: {mail.subject}\n{mail.text}", flush=True)
+
+
+def hide_shutdown_cancellations(record: logging.LogRecord) -> bool:
+    """Shutdown cancels the simulator's open long polls, which uvicorn logs as errors."""
+    error = record.exc_info[1] if record.exc_info else None
+    is_cancellation = isinstance(error, asyncio.CancelledError)
+    return not is_cancellation and "graceful shutdown" not in record.getMessage()
 
 
 async def serve_api(database_url: str, host: str, port: int, simulator_url: str) -> None:
@@ -51,6 +59,7 @@ async def serve_api(database_url: str, host: str, port: int, simulator_url: str)
             timeout_keep_alive=75,
             timeout_graceful_shutdown=1,
         )
+        logging.getLogger("uvicorn.error").addFilter(hide_shutdown_cancellations)
         print(f"Demo login: {DEMO_EMAIL} with code {DEMO_CODE}", flush=True)
         await uvicorn.Server(config).serve()
 

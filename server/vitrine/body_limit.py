@@ -1,4 +1,7 @@
-"""Refuses an oversized request body without buffering it."""
+"""Refuses an oversized request body without buffering it.
+
+FastAPI's own `max_body_size` answers in plain text, which the app cannot translate.
+"""
 
 from collections.abc import Mapping
 
