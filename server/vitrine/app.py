@@ -44,7 +44,7 @@ def create_api() -> FastAPI:
         generate_unique_id_function=lambda route: to_camel(route.name),
         docs=None,
     )
-    app.add_middleware(BodyLimitMiddleware, max_bytes_by_path=registry.MAX_BODY_BYTES_BY_PATH)
+    app.add_middleware(BodyLimitMiddleware, limits_by_path=registry.BODY_LIMITS_BY_PATH)
     add_error_handlers(app)
     for router in registry.ROUTERS:
         app.include_router(router)

@@ -4,23 +4,33 @@ FastAPI's own `max_body_size` answers in plain text, which the app cannot transl
 """
 
 from collections.abc import Mapping
+from dataclasses import dataclass
 
 from starlette.datastructures import Headers
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from vitrine.errors import ApiError, ErrorCode
 
-MAX_BODY_BYTES = 1_000_000
+# Room for the boundaries, headers and small fields that surround a file in a multipart body.
+MULTIPART_OVERHEAD_BYTES = 65_536
 
 
-def create_body_error(max_bytes: int) -> ApiError:
-    return ApiError(413, ErrorCode.BODY_TOO_LARGE, f"body must be at most {max_bytes} bytes")
+@dataclass(frozen=True)
+class BodyLimit:
+    max_bytes: int
+    error_code: ErrorCode
+
+    def create_error(self) -> ApiError:
+        return ApiError(413, self.error_code, f"body must be at most {self.max_bytes} bytes")
+
+
+DEFAULT_BODY_LIMIT = BodyLimit(1_000_000, ErrorCode.BODY_TOO_LARGE)
 
 
 class BodyLimitMiddleware:
-    def __init__(self, app: ASGIApp, max_bytes_by_path: Mapping[str, int]) -> None:
+    def __init__(self, app: ASGIApp, limits_by_path: Mapping[str, BodyLimit]) -> None:
         self._app = app
-        self._max_bytes_by_path = max_bytes_by_path
+        self._limits_by_path = limits_by_path
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         if scope["type"] != "http":
@@ -28,9 +38,9 @@ class BodyLimitMiddleware:
             return
 
         path = scope["path"].removeprefix(scope.get("root_path", ""))
-        max_bytes = self._max_bytes_by_path.get(path, MAX_BODY_BYTES)
-        if int(Headers(scope=scope).get("content-length", 0)) > max_bytes:
-            await create_body_error(max_bytes).to_response()(scope, receive, send)
+        limit = self._limits_by_path.get(path, DEFAULT_BODY_LIMIT)
+        if int(Headers(scope=scope).get("content-length", 0)) > limit.max_bytes:
+            await limit.create_error().to_response()(scope, receive, send)
             return
 
         received_bytes = 0
@@ -40,8 +50,8 @@ class BodyLimitMiddleware:
             nonlocal received_bytes
             message = await receive()
             received_bytes += len(message.get("body", b""))
-            if received_bytes > max_bytes:
-                raise create_body_error(max_bytes)
+            if received_bytes > limit.max_bytes:
+                raise limit.create_error()
             return message
 
         await self._app(scope, receive_within_limit, send)

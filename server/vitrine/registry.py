@@ -2,16 +2,24 @@
 
 from vitrine.auth.router import router as auth_router
 from vitrine.auth.service import delete_old_codes
+from vitrine.body_limit import MULTIPART_OVERHEAD_BYTES, BodyLimit
 from vitrine.cabinets.router import router as cabinets_router
 from vitrine.commands.router import router as commands_router
 from vitrine.commands.service import delete_old_commands
 from vitrine.context import Hooks
+from vitrine.errors import ErrorCode
 from vitrine.health.router import router as health_router
+from vitrine.items.router import router as items_router
+from vitrine.items.service import count_item_points
+from vitrine.media.images import MAX_PHOTO_BYTES
+from vitrine.media.router import router as media_router
 from vitrine.pairing.router import router as pairing_router
 from vitrine.pairing.service import delete_old_pairings
 from vitrine.readings.retention import delete_old_readings
 from vitrine.readings.router import router as readings_router
 from vitrine.scheduler import Job
+from vitrine.tastings.router import router as tastings_router
+from vitrine.tastings.service import count_tasting_points
 from vitrine.tokens.service import delete_expired_tokens
 from vitrine.users.router import router as users_router
 
@@ -20,6 +28,9 @@ ROUTERS = [
     readings_router,
     commands_router,
     cabinets_router,
+    items_router,
+    media_router,
+    tastings_router,
     pairing_router,
     auth_router,
     users_router,
@@ -35,10 +46,12 @@ JOBS = [
 ]
 
 HOOKS = Hooks(
-    count_points=[],
+    count_points=[count_item_points, count_tasting_points],
     on_cabinet_created=[],
     on_reading_out_of_range=[],
 )
 
-# Paths whose body limit differs from `body_limit.MAX_BODY_BYTES`.
-MAX_BODY_BYTES_BY_PATH: dict[str, int] = {}
+# Paths whose body limit differs from `body_limit.DEFAULT_BODY_LIMIT`.
+BODY_LIMITS_BY_PATH = {
+    "/media": BodyLimit(MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES, ErrorCode.PHOTO_TOO_LARGE),
+}

@@ -1,11 +1,22 @@
 """Base classes and field types that the domains' request and response schemas share."""
 
+from datetime import date
 from typing import Annotated, Any, Self, TypeVar, get_args
 
-from pydantic import AfterValidator, BaseModel, ConfigDict, GetPydanticSchema, StringConstraints
+from pydantic import (
+    AfterValidator,
+    BaseModel,
+    ConfigDict,
+    Field,
+    GetPydanticSchema,
+    StringConstraints,
+)
 from pydantic.alias_generators import to_camel
+from sqlalchemy import Result
 
 MAX_NAME_LENGTH = 200
+MAX_NOTES_LENGTH = 5000
+MIN_DATE = date(1900, 1, 1)
 
 
 class ApiModel(BaseModel):
@@ -18,6 +29,12 @@ class ApiModel(BaseModel):
         """Copy each field from the attribute of `row`, unless `computed_fields` supplies it."""
         names = cls.model_fields.keys() - computed_fields.keys()
         return cls(**{name: getattr(row, name) for name in names}, **computed_fields)
+
+    @classmethod
+    def from_result(cls, result: Result[*tuple[Any, ...]]) -> list[Self]:
+        """Build one model from each row of a query whose columns are named like the fields."""
+        names = tuple(result.keys())
+        return [cls.model_validate(dict(zip(names, row, strict=True))) for row in result]
 
 
 class RequestModel(ApiModel):
@@ -42,6 +59,8 @@ Name = Annotated[
     StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_NAME_LENGTH),
     AfterValidator(reject_nul),
 ]
+Notes = Annotated[str, StringConstraints(max_length=MAX_NOTES_LENGTH), AfterValidator(reject_nul)]
+CalendarDate = Annotated[date, Field(ge=MIN_DATE)]
 
 T = TypeVar("T")
 

@@ -27,6 +27,30 @@ async def get_cabinet(
     return cabinet
 
 
+async def filter_existing_cabinets(
+    session: AsyncSession, owner_id: UUID, cabinet_ids: set[UUID]
+) -> set[UUID]:
+    """Leave out removed cabinets, and keep the others from removal until the transaction ends.
+
+    Raise NotFoundError for a cabinet of another account.
+    """
+    if not cabinet_ids:
+        return set()
+    query = select(CabinetRow.id, CabinetRow.owner_id).where(CabinetRow.id.in_(cabinet_ids))
+    rows = (await session.execute(query.with_for_update(read=True, key_share=True))).all()
+    for row in rows:
+        if row.owner_id != owner_id:
+            raise NotFoundError("cabinet", row.id)
+    return {row.id for row in rows}
+
+
+async def resolve_cabinet_id(
+    session: AsyncSession, owner_id: UUID, cabinet_id: UUID
+) -> UUID | None:
+    """Return None for a removed cabinet, which an edit that was queued offline may still name."""
+    return cabinet_id if await filter_existing_cabinets(session, owner_id, {cabinet_id}) else None
+
+
 async def lock_bound_cabinet(session: AsyncSession, device: Device) -> CabinetRow | None:
     query = select(CabinetRow).where(CabinetRow.device_secret_hash == device.secret_hash)
     return await session.scalar(query.with_for_update(key_share=True))

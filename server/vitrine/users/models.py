@@ -1,6 +1,8 @@
 from datetime import datetime
 from enum import StrEnum
 
+from sqlalchemy import true
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from vitrine.database import Base, PrimaryKey
@@ -18,6 +20,12 @@ class Unit(StrEnum):
     FAHRENHEIT = "F"
 
 
+class Appearance(StrEnum):
+    SYSTEM = "system"
+    LIGHT = "light"
+    DARK = "dark"
+
+
 class UserRow(Base):
     __tablename__ = "users"
 
@@ -27,4 +35,13 @@ class UserRow(Base):
     unit: Mapped[Unit] = mapped_column(default=Unit.CELSIUS)
     currency: Mapped[str] = mapped_column(default="USD")
     time_zone: Mapped[str] = mapped_column(default="UTC")
+    display_currency: Mapped[str | None]
+    # Serialized `ExchangeRate` objects.
+    exchange_rates: Mapped[list[dict[str, str]]] = mapped_column(
+        JSONB, default=list, server_default="[]"
+    )
+    appearance: Mapped[Appearance] = mapped_column(
+        default=Appearance.SYSTEM, server_default=Appearance.SYSTEM.value
+    )
+    alert_emails_enabled: Mapped[bool] = mapped_column(default=True, server_default=true())
     created_at: Mapped[datetime]

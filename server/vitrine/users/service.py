@@ -6,8 +6,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from vitrine.context import AppContext
 from vitrine.errors import UnauthorizedError
+from vitrine.money import CURRENCIES
 from vitrine.users.models import UserRow
-from vitrine.users.schemas import CURRENCIES, TIME_ZONES, SignUpDefaults, User, UserUpdate
+from vitrine.users.schemas import TIME_ZONES, SignUpDefaults, User, UserUpdate
 
 
 async def get_user(session: AsyncSession, user_id: UUID, *, lock: bool = False) -> UserRow:
@@ -45,6 +46,8 @@ async def create_user(
 async def update_user(session: AsyncSession, user_id: UUID, changes: UserUpdate) -> UserRow:
     user = await get_user(session, user_id, lock=True)
     changes.copy_to(user)
+    if changes.exchange_rates is not None:
+        user.exchange_rates = [rate.model_dump(mode="json") for rate in changes.exchange_rates]
     await session.commit()
     return user
 
