@@ -7,10 +7,13 @@ from uuid import UUID
 import httpx
 from fastapi import APIRouter, Request, Response
 from pydantic import Field
+from sqlalchemy import update
 
 from dev.clock import OffsetClock
 from dev.history import fill_history
 from dev.inbox import Inbox
+from dev.seed import seed_account
+from vitrine.alerts.models import HeartbeatRow
 from vitrine.cabinets.models import CabinetRow
 from vitrine.context import Context, Session
 from vitrine.errors import ApiError, ErrorCode, NotFoundError
@@ -40,7 +43,11 @@ def create_dev_router(clock: OffsetClock, inbox: Inbox, simulator: httpx.AsyncCl
     @router.post("/clock")
     async def advance_clock(body: ClockAdvance, context: Context) -> dict[str, datetime]:
         if body.advance_seconds > 0:
-            clock.offset += timedelta(seconds=body.advance_seconds)
+            # The skipped time counts as time in which the server ran, not as a server outage.
+            async with context.create_session.begin() as session:
+                duration = timedelta(seconds=body.advance_seconds)
+                await session.execute(update(HeartbeatRow).values(last_run_at=clock() + duration))
+                clock.offset += duration
             context.listener.wake_all()
         return {"now": clock()}
 
@@ -59,6 +66,10 @@ def create_dev_router(clock: OffsetClock, inbox: Inbox, simulator: httpx.AsyncCl
         if cabinet is None:
             raise NotFoundError("cabinet", id)
         await fill_history(context, cabinet, clock() - timedelta(days=body.days))
+
+    @router.post("/users/{id}/seed", status_code=204)
+    async def seed_user(id: UUID, context: Context) -> None:
+        await seed_account(context, id)
 
     @router.api_route("/simulator/{path:path}", methods=["GET", "POST", "PATCH"])
     async def proxy_to_simulator(path: str, request: Request) -> Response:

@@ -1,9 +1,14 @@
 """Connects the domains to the application. Models are found by `vitrine.migrations`."""
 
+from vitrine.alerts.offline import raise_offline_alerts
+from vitrine.alerts.outbox import send_alert_mails
+from vitrine.alerts.router import router as alerts_router
+from vitrine.alerts.thresholds import raise_threshold_alerts
 from vitrine.auth.router import router as auth_router
 from vitrine.auth.service import delete_old_codes
 from vitrine.body_limit import MULTIPART_OVERHEAD_BYTES, BodyLimit
 from vitrine.cabinets.router import router as cabinets_router
+from vitrine.care.router import router as care_router
 from vitrine.commands.router import router as commands_router
 from vitrine.commands.service import delete_old_commands
 from vitrine.context import Hooks
@@ -17,6 +22,8 @@ from vitrine.pairing.router import router as pairing_router
 from vitrine.pairing.service import delete_old_pairings
 from vitrine.readings.retention import delete_old_readings
 from vitrine.readings.router import router as readings_router
+from vitrine.reminders.router import router as reminders_router
+from vitrine.reminders.service import count_inspection_points, create_default_inspection
 from vitrine.scheduler import Job
 from vitrine.tastings.router import router as tastings_router
 from vitrine.tastings.service import count_tasting_points
@@ -28,9 +35,12 @@ ROUTERS = [
     readings_router,
     commands_router,
     cabinets_router,
+    alerts_router,
     items_router,
     media_router,
     tastings_router,
+    reminders_router,
+    care_router,
     pairing_router,
     auth_router,
     users_router,
@@ -38,6 +48,8 @@ ROUTERS = [
 ]
 
 JOBS = [
+    Job(raise_offline_alerts, "* * * * *"),
+    Job(send_alert_mails, "* * * * *"),
     Job(delete_old_readings, "7 * * * *"),
     Job(delete_old_codes, "17 * * * *"),
     Job(delete_old_commands, "27 3 * * *"),
@@ -46,9 +58,9 @@ JOBS = [
 ]
 
 HOOKS = Hooks(
-    count_points=[count_item_points, count_tasting_points],
-    on_cabinet_created=[],
-    on_reading_out_of_range=[],
+    count_points=[count_item_points, count_tasting_points, count_inspection_points],
+    on_cabinet_created=[create_default_inspection],
+    on_reading_out_of_range=[raise_threshold_alerts],
 )
 
 # Paths whose body limit differs from `body_limit.DEFAULT_BODY_LIMIT`.

@@ -1,16 +1,18 @@
-from dev.demo import DEMO_CABINETS
+from datetime import timedelta
+
 from dev.history import fill_history
-from vitrine.cabinets.devices import Device
+from dev.seed.cabinets import list_seeded_devices
 from vitrine.cabinets.service import list_cabinets
 from vitrine.context import AppContext
 from vitrine.users.models import UserRow
 
 
-async def top_up_readings(context: AppContext, user: UserRow) -> None:
-    """Fill the time since each demo cabinet's last reading, up to the retention period."""
-    demo_hashes = {Device.from_secret(demo.device_secret).secret_hash for demo in DEMO_CABINETS}
+async def top_up_readings(context: AppContext, user: UserRow, max_age: timedelta) -> None:
+    """Fill the time since each seeded cabinet's last reading, up to `max_age`."""
+    seeded_hashes = {device.secret_hash for device in list_seeded_devices(user)}
     async with context.create_session() as session:
         cabinets = await list_cabinets(session, user.id)
     for cabinet in cabinets:
-        if cabinet.device_secret_hash in demo_hashes:
-            await fill_history(context, cabinet, cabinet.last_reading_at or cabinet.created_at)
+        if cabinet.device_secret_hash in seeded_hashes:
+            start_at = cabinet.last_reading_at or context.clock() - max_age
+            await fill_history(context, cabinet, start_at)
