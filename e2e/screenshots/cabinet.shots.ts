@@ -1,15 +1,119 @@
+import {
+  openCabinetDetail,
+  openCabinetSettings,
+  openSetupCodeStep,
+  pressButton,
+  submitNetworkSteps,
+} from '../support/cabinetPages';
 import { capture } from '../support/capture';
 import { test } from '../support/fixtures';
 
-test('cabinet', async ({ page, t, pairCabinet }) => {
-  await pairCabinet();
-  await pairCabinet({ name: 'Cellar', category: 'wine' });
-  await page.goto('/');
-  await page.getByTestId('cabinet-card').first().waitFor();
-  await capture(page, 'home');
-  await page.getByTestId('cabinet-card').first().click();
-  await capture(page, 'cabinet-detail');
-  await page.reload();
-  await page.getByRole('button', { name: t('home:addCabinet') }).click();
-  await capture(page, 'pairing-category');
+const CHART_URL = '**/readings?*';
+
+test('detail with history', async ({ page, t, pairCabinet }) => {
+  await (await pairCabinet()).addHistory(30);
+  await openCabinetDetail(page);
+  await page.getByTestId('time-axis').waitFor();
+  await capture(page, 'cabinet-detail-24h');
+  await page.getByRole('radio', { name: t('cabinets:history.ranges.7d') }).click();
+  await page.getByRole('button', { name: t('cabinets:power.on.title') }).hover();
+  await page.mouse.down();
+  await page.waitForTimeout(500);
+  await capture(page, 'cabinet-detail-7d-hold');
+  await page.mouse.up();
+  await page.getByRole('radio', { name: t('cabinets:history.ranges.30d') }).click();
+  await page.getByTestId('humidity-chart').tap();
+  await capture(page, 'cabinet-detail-30d-selection');
+});
+
+test('detail out of range, with gaps and a long name', async ({ page, t, pairCabinet }) => {
+  const cabinet = await pairCabinet({ name: 'The walnut humidor in the upstairs reading room' });
+  await cabinet.addHistory(6);
+  await cabinet.sendReading({ tempC: 18.4, humidity: 83 });
+  await page.route(CHART_URL, async (route) => {
+    const response = await route.fetch();
+    const chart = await response.json();
+    for (const index of [60, 61, 62, 63, 64, 66, 67, 68, 69, 70, 120]) {
+      Object.assign(chart.dataPoints[index], { tempC: null, humidity: null });
+    }
+    await route.fulfill({ response, json: chart });
+  });
+  await openCabinetDetail(page);
+  await page.getByRole('radio', { name: t('cabinets:history.ranges.7d') }).click();
+  await page.getByTestId('time-axis').waitFor();
+  await capture(page, 'cabinet-detail-breach');
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+});
+
+test('detail without a connection or history', async ({ page, t, pairCabinet }) => {
+  const record = await (await pairCabinet()).getRecord();
+  const headers = { 'Access-Control-Allow-Origin': '*' };
+  const replaceCabinet = (changes: object) =>
+    page.route('**/cabinets', (route) =>
+      route.fulfill({ headers, json: [{ ...record, online: false, ...changes }] }),
+    );
+
+  await page.route(CHART_URL, () => {});
+  await openCabinetDetail(page);
+  await capture(page, 'cabinet-detail-loading');
+
+  await replaceCabinet({ lastReadingAt: new Date(Date.now() - 26 * 3_600_000).toISOString() });
+  await page.route(CHART_URL, (route) =>
+    route.fulfill({ headers, json: { dataPoints: [], tempC: null, humidity: null } }),
+  );
+  await openCabinetDetail(page);
+  await page.getByText(t('cabinets:history.emptyTitle')).waitFor();
+  await capture(page, 'cabinet-detail-offline-empty');
+  await pressButton(page, t('cabinets:settings.title'));
+  await capture(page, 'cabinet-settings-offline');
+
+  await replaceCabinet({ paired: false });
+  await page.route(CHART_URL, (route) => route.abort());
+  await openCabinetDetail(page);
+  await page.getByText(t('cabinets:connectionHelp.unpaired')).waitFor();
+  await page.waitForTimeout(1500);
+  await capture(page, 'cabinet-detail-unpaired-error');
+});
+
+test('settings', async ({ page, t, pairCabinet }) => {
+  await (await pairCabinet()).setFaults({ holdAcks: true });
+  await openCabinetSettings(page, t);
+  const findField = (name: string) =>
+    page.getByLabel(t(`cabinets:settings.fields.${name}`), { exact: true });
+  await findField('targetHumidity').fill('70');
+  await pressButton(page, t('common:save'));
+  await capture(page, 'cabinet-settings-pending');
+  await findField('targetTempC').fill('31');
+  await findField('humAlertMin').fill('80');
+  await pressButton(page, t('common:save'));
+  await capture(page, 'cabinet-settings-invalid');
+  await pressButton(page, t('cabinets:removal.action'));
+  await capture(page, 'cabinet-settings-removal');
+});
+
+test.describe('pairing', () => {
+  test.beforeEach(async ({ page, t, account: _account }) => openSetupCodeStep(page, t));
+
+  test('rejected password', async ({ page, t }) => {
+    await capture(page, 'pairing-setup-code');
+    await submitNetworkSteps(page, t, { setupCode: 'XXX2-0000-0000-0000' });
+    await page.getByText(t('pairing:failures.WIFI_AUTH')).waitFor();
+    await capture(page, 'pairing-wifi-auth');
+    await pressButton(page, t('common:back'));
+    await capture(page, 'pairing-wifi');
+  });
+
+  test('missing hotspot', async ({ page, t }) => {
+    await submitNetworkSteps(page, t, { setupCode: 'XXX1-Q9XD-4TBH-W3NR' });
+    await page.getByText(t('pairing:failures.NO_HOTSPOT')).waitFor();
+    await capture(page, 'pairing-no-hotspot');
+    await pressButton(page, t('pairing:manualJoin.title'));
+    await capture(page, 'pairing-manual-join');
+  });
+
+  test('waiting', async ({ page, t }) => {
+    await submitNetworkSteps(page, t, { setupCode: 'XXX3-0000-0000-0000' });
+    await page.waitForTimeout(3000);
+    await capture(page, 'pairing-waiting');
+  });
 });

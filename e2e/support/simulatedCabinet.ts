@@ -52,6 +52,12 @@ export class SimulatedCabinet {
     return (await this.simulator.get<{ commands: DeviceCommand[] }>('')).commands;
   }
 
+  /** Returns the Wi-Fi details of the last setup request. */
+  async getNetwork(): Promise<{ ssid: string; password: string }> {
+    const { ssid, password } = await this.simulator.get<{ ssid: string; password: string }>('');
+    return { ssid, password };
+  }
+
   async setFaults(faults: Partial<CabinetFaults>): Promise<void> {
     await this.simulator.patch('', faults);
   }

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import type { Unit } from '../api/schema';
 import { useFormatters } from '../hooks/useFormatters';
 import type { Formatters } from '../i18n/formatters';
+import { parseDecimal } from '../i18n/parseDecimal';
 import { usePreferencesStore } from '../store/preferencesStore';
 
 export type Metric = 'temperature' | 'humidity';
@@ -15,6 +16,15 @@ export function convertFromCelsius(tempC: number, unit: Unit): number {
   return unit === 'F' ? tempC * 1.8 + 32 : tempC;
 }
 
+function roundToDigits(value: number, fractionDigits: number): number {
+  return Number(value.toFixed(fractionDigits));
+}
+
+/** Rounds to the server's 0.01 °C, at which every 0.1 °F step converts back unchanged. */
+function convertToCelsius(temperature: number, unit: Unit): number {
+  return roundToDigits(unit === 'F' ? (temperature - 32) / 1.8 : temperature, 2);
+}
+
 /** Values are in the API's units: degrees Celsius and percent. */
 export interface MetricFormat {
   unitSymbol: string;
@@ -22,30 +32,64 @@ export interface MetricFormat {
   formatValue(value: number | null): string;
   /** As in "18.2 °C". */
   formatWithUnit(value: number | null): string;
+  /** With one decimal at most, as in "18" or "18.2". */
+  formatInput(value: number): string;
+  /** The inverse of `formatInput`. Returns NaN if `text` is not a number. */
+  parseInput(text: string): number;
+  /** Returns the next multiple of the stepper's increment above (1) or below (-1) `value`. */
+  stepValue(value: number, direction: 1 | -1): number;
+}
+
+interface DisplayScale {
+  unitSymbol: string;
+  fractionDigits: number;
+  increment: number;
+  toDisplayUnit: (value: number) => number;
+  fromDisplayUnit: (value: number) => number;
+}
+
+function createMetricFormat(formatters: Formatters, scale: DisplayScale): MetricFormat {
+  const { unitSymbol, fractionDigits, increment, toDisplayUnit, fromDisplayUnit } = scale;
+  const formatValue = (value: number | null): string =>
+    value === null
+      ? MISSING_VALUE_TEXT
+      : formatters.formatNumber(toDisplayUnit(value), fractionDigits);
+
+  return {
+    unitSymbol,
+    formatValue,
+    formatWithUnit: (value) => `${formatValue(value)}\u00a0${unitSymbol}`,
+    formatInput: (value) =>
+      formatters.getNumberFormat({ maximumFractionDigits: 1 }).format(toDisplayUnit(value)),
+    parseInput: (text) =>
+      fromDisplayUnit(roundToDigits(Number(parseDecimal(text, formatters) ?? NaN), 1)),
+    stepValue(value, direction) {
+      const stepCount = roundToDigits(toDisplayUnit(value), 1) / increment;
+      const nextStepCount = direction > 0 ? Math.floor(stepCount) + 1 : Math.ceil(stepCount) - 1;
+      return fromDisplayUnit(nextStepCount * increment);
+    },
+  };
 }
 
 export function createClimateFormat(
   formatters: Formatters,
   unit: Unit,
 ): Record<Metric, MetricFormat> {
-  function createMetricFormat(
-    unitSymbol: string,
-    formatNumber: (value: number) => string,
-  ): MetricFormat {
-    const formatValue = (value: number | null): string =>
-      value === null ? MISSING_VALUE_TEXT : formatNumber(value);
-    return {
-      unitSymbol,
-      formatValue,
-      formatWithUnit: (value) => `${formatValue(value)}\u00a0${unitSymbol}`,
-    };
-  }
-
   return {
-    temperature: createMetricFormat(`°${unit}`, (tempC) =>
-      formatters.formatNumber(convertFromCelsius(tempC, unit), 1),
-    ),
-    humidity: createMetricFormat('%', (humidity) => formatters.formatNumber(humidity)),
+    temperature: createMetricFormat(formatters, {
+      unitSymbol: `°${unit}`,
+      fractionDigits: 1,
+      increment: unit === 'F' ? 1 : 0.5,
+      toDisplayUnit: (tempC) => convertFromCelsius(tempC, unit),
+      fromDisplayUnit: (temperature) => convertToCelsius(temperature, unit),
+    }),
+    humidity: createMetricFormat(formatters, {
+      unitSymbol: '%',
+      fractionDigits: 0,
+      increment: 1,
+      toDisplayUnit: (humidity) => humidity,
+      fromDisplayUnit: (humidity) => humidity,
+    }),
   };
 }
 

@@ -1,62 +1,108 @@
-import { create } from 'axios';
-
 import { apiClient, getApiUrl } from '../api/client';
 import type { Pairing, PairingErrorCode, PairingResult } from '../api/schema';
-import type { HotspotGateway } from '../gateways/hotspotGateway';
+import type { HotspotGateway, JoinFailure } from '../gateways/hotspotGateway';
 import { waitForDuration } from '../utils/timers';
 import type { PairingFormValues } from './pairingSchema';
+import { configureCabinet, POLL_INTERVAL_MS, type SetupResult } from './setupApi';
 import { getHotspotCredentials } from './setupCode';
 
 export const PAIRING_TIMEOUT_MS = 90_000;
-const POLL_INTERVAL_MS = 1000;
 
-export type PairingOutcome = { cabinetId: string } | { errorCode: PairingErrorCode };
+/** The last thing that the phone observed before the pairing failed. */
+export type Observation = JoinFailure | SetupResult;
 
-const setupClient = create({ timeout: 5000 });
+export const ERROR_CODES_BY_OBSERVATION: Record<Observation, PairingErrorCode> = {
+  notJoined: 'NO_HOTSPOT',
+  locationDenied: 'NO_HOTSPOT',
+  locationOff: 'NO_HOTSPOT',
+  wifiOff: 'NO_HOTSPOT',
+  noAnswer: 'NO_HOTSPOT',
+  authFailed: 'WIFI_AUTH',
+  connected: 'CLOUD_TIMEOUT',
+  networkNotFound: 'UNKNOWN',
+  rejected: 'UNKNOWN',
+  unconfirmed: 'UNKNOWN',
+};
 
-async function configureCabinet(
-  hotspot: HotspotGateway,
-  { setupCode, ssid, password }: PairingFormValues,
-  pairingToken: string,
-  deadline: number,
-): Promise<string> {
-  const credentials = getHotspotCredentials(setupCode);
+export type PairingOutcome = { cabinetId: string } | { observation: Observation };
+
+export const PAIRING_STAGES = ['joining', 'configuring', 'claiming'] as const;
+
+export interface PairingProgress {
+  stage: (typeof PAIRING_STAGES)[number];
+  /** The epoch time at which the wait ends. It is set once the hotspot is joined. */
+  deadline?: number;
+}
+
+interface PairingAttempt {
+  hotspot: HotspotGateway;
+  pairing: Pairing;
+  values: PairingFormValues;
+  isJoinedManually: boolean;
+  signal: AbortSignal;
+  onProgress: (progress: PairingProgress) => void;
+}
+
+/** Returns null without a claim, and on an error, since the phone may still be changing networks. */
+async function fetchClaimedCabinetId(
+  pairingId: string,
+  errorCode?: PairingErrorCode,
+): Promise<string | null> {
   try {
-    const setupApiUrl = await hotspot.joinHotspot(credentials);
-    const serverUrl = getApiUrl();
-    await setupClient.post(`${setupApiUrl}/setup`, { ssid, password, serverUrl, pairingToken });
-    while (Date.now() < deadline) {
-      const { data } = await setupClient.get<{ status: string }>(`${setupApiUrl}/setup/status`);
-      if (data.status !== 'connecting') return data.status;
-      await waitForDuration(POLL_INTERVAL_MS);
-    }
-    return 'connecting';
+    const { data } = await apiClient.post<PairingResult>(`/pairing/${pairingId}/status`, {
+      errorCode,
+    });
+    return data.cabinetId;
+  } catch {
+    return null;
+  }
+}
+
+async function configureOverHotspot(
+  attempt: PairingAttempt,
+): Promise<{ observation: Observation; deadline: number }> {
+  const { hotspot, pairing, values, isJoinedManually, signal, onProgress } = attempt;
+  const credentials = getHotspotCredentials(values.setupCode);
+  try {
+    const joinResult = await (isJoinedManually
+      ? hotspot.bindToHotspot(credentials)
+      : hotspot.joinHotspot(credentials));
+    const deadline = Date.now() + PAIRING_TIMEOUT_MS;
+    if ('failure' in joinResult) return { observation: joinResult.failure, deadline };
+
+    onProgress({ stage: 'configuring', deadline });
+    const request = {
+      ssid: values.ssid,
+      password: values.password,
+      serverUrl: getApiUrl(),
+      pairingToken: pairing.pairingToken,
+    };
+    const observation = await configureCabinet(joinResult.setupApiUrl, request, deadline, signal);
+    return { observation, deadline };
   } finally {
     await hotspot.leaveHotspot(credentials);
   }
 }
 
-/** Sends the Wi-Fi details to the cabinet over its hotspot, then waits for it to claim the token. */
-export async function pairCabinet(
-  hotspot: HotspotGateway,
-  values: PairingFormValues,
-): Promise<PairingOutcome> {
-  const deadline = Date.now() + PAIRING_TIMEOUT_MS;
-  const { name, category } = values;
-  const { data: pairing } = await apiClient.post<Pairing>('/pairing', { name, category });
+/**
+ * Sends the Wi-Fi details to the cabinet over its hotspot, then waits for it to claim the token.
+ * Resolves to null if `attempt.signal` aborts.
+ */
+export async function pairCabinet(attempt: PairingAttempt): Promise<PairingOutcome | null> {
+  const { pairing, signal, onProgress } = attempt;
+  const { observation, deadline } = await configureOverHotspot(attempt);
 
-  try {
-    const setupStatus = await configureCabinet(hotspot, values, pairing.pairingToken, deadline);
-    if (setupStatus === 'authFailed') return { errorCode: 'WIFI_AUTH' };
-    if (setupStatus !== 'connected') return { errorCode: 'UNKNOWN' };
-  } catch {
-    return { errorCode: 'NO_HOTSPOT' };
+  if (observation === 'connected' || observation === 'unconfirmed') {
+    onProgress({ stage: 'claiming', deadline });
+    do {
+      await waitForDuration(POLL_INTERVAL_MS);
+      const cabinetId = await fetchClaimedCabinetId(pairing.id);
+      if (cabinetId) return { cabinetId };
+    } while (!signal.aborted && Date.now() < deadline);
   }
+  if (signal.aborted) return null;
 
-  while (Date.now() < deadline) {
-    const { data } = await apiClient.post<PairingResult>(`/pairing/${pairing.id}/status`);
-    if (data.cabinetId) return { cabinetId: data.cabinetId };
-    await waitForDuration(POLL_INTERVAL_MS);
-  }
-  return { errorCode: 'CLOUD_TIMEOUT' };
+  // The failure is shown without waiting for this report, which can take until its timeout.
+  void fetchClaimedCabinetId(pairing.id, ERROR_CODES_BY_OBSERVATION[observation]);
+  return { observation };
 }

@@ -1,96 +1,125 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { usePreventRemove } from '@react-navigation/native';
+import * as Haptics from 'expo-haptics';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
-import { cabinetsQuery } from '../cabinets/cabinetQueries';
+import { useCabinets } from '../cabinets/cabinetQueries';
 import { Button } from '../components/Button';
 import { Screen } from '../components/Screen';
 import { Text } from '../components/Text';
-import { useGateways } from '../gateways/gateways';
-import { getErrorMessage } from '../i18n/errorMessages';
+import { useDiscardPrompt } from '../hooks/useDiscardPrompt';
 import type { ScreenProps } from '../navigation/types';
-import { pairCabinet } from '../pairing/pairCabinet';
 import { pairingFormSchema, type PairingFormValues } from '../pairing/pairingSchema';
+import { usePairing, type JoinMode } from '../pairing/usePairing';
+import { showSnackbar } from '../store/feedbackStore';
+import { FailureStep, RequestFailureStep } from './addCabinet/FailureStep';
 import { CategoryStep, HotspotStep, NameStep, WifiStep } from './addCabinet/FormSteps';
-import { FailureStep, WaitingStep } from './addCabinet/ResultSteps';
+import { ManualJoinStep } from './addCabinet/ManualJoinStep';
 import { StepIndicator } from './addCabinet/StepIndicator';
+import { WaitingStep } from './addCabinet/WaitingStep';
 
-const FORM_STEPS = [
-  { Component: CategoryStep, fieldNames: ['category'] },
-  { Component: NameStep, fieldNames: ['name'] },
+const NETWORK_STEPS = [
   { Component: HotspotStep, fieldNames: ['setupCode'] },
   { Component: WifiStep, fieldNames: ['ssid', 'password'] },
 ] as const;
-const STEP_COUNT = FORM_STEPS.length + 1;
+const NEW_CABINET_STEPS = [
+  { Component: CategoryStep, fieldNames: ['category'] },
+  { Component: NameStep, fieldNames: ['name'] },
+  ...NETWORK_STEPS,
+] as const;
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
-export function AddCabinetScreen({ navigation }: ScreenProps<'AddCabinet'>): ReactElement {
-  const { t } = useTranslation(['pairing', 'common']);
-  const { hotspot } = useGateways();
-  const queryClient = useQueryClient();
-  const [stepIndex, setStepIndex] = useState(0);
-  const { control, trigger, handleSubmit } = useForm<PairingFormValues>({
+export function AddCabinetScreen({ route, navigation }: ScreenProps<'AddCabinet'>): ReactElement {
+  const { t } = useTranslation(['pairing', 'common', 'cabinets']);
+  const cabinet = useCabinets().data?.find(({ id }) => id === route.params?.cabinetId);
+  const [formStepIndex, setFormStepIndex] = useState(0);
+  const { control, trigger, handleSubmit, formState } = useForm<PairingFormValues>({
     resolver: zodResolver(pairingFormSchema),
-    defaultValues: { category: 'cigar', name: '', setupCode: '', ssid: '', password: '' },
-  });
-  const pairing = useMutation({
-    mutationFn: (values: PairingFormValues) => pairCabinet(hotspot, values),
-    onSuccess: async (outcome) => {
-      if (!('cabinetId' in outcome)) return;
-      await queryClient.fetchQuery({ ...cabinetsQuery, staleTime: 0 });
-      navigation.replace('CabinetDetail', outcome);
+    mode: 'onTouched',
+    defaultValues: {
+      category: cabinet?.category ?? 'cigar',
+      name: cabinet?.name ?? '',
+      setupCode: '',
+      ssid: '',
+      password: '',
     },
   });
-  const startPairing = handleSubmit((values) => pairing.mutate(values));
-  const formStep = FORM_STEPS[stepIndex];
+  const { state, startPairing, cancelPairing } = usePairing(cabinet?.id, (cabinetId) => {
+    void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+    showSnackbar(t('connected'));
+    navigation.popTo('CabinetDetail', { cabinetId });
+  });
+
+  const formSteps = cabinet ? NETWORK_STEPS : NEW_CABINET_STEPS;
+  const formStep = state.status === 'idle' ? formSteps[formStepIndex] : undefined;
+  const stepIndex = formStep ? formStepIndex : formSteps.length;
+  const stepCount = formSteps.length + 1;
+  const hasFailed = state.status === 'failed' || state.status === 'requestFailed';
+
+  function goToPreviousStep(): void {
+    if (formStep) setFormStepIndex(formStepIndex - 1);
+    else cancelPairing();
+  }
+
+  useDiscardPrompt(formState.isDirty && stepIndex === 0);
+  usePreventRemove(stepIndex > 0, ({ data }) => {
+    if (BACK_ACTION_TYPES.includes(data.action.type)) goToPreviousStep();
+    else navigation.dispatch(data.action);
+  });
+
+  async function submitForm(joinMode: JoinMode): Promise<void> {
+    Keyboard.dismiss();
+    await handleSubmit((values) => startPairing(values, joinMode))();
+  }
 
   async function submitStep(): Promise<void> {
     if (!(await trigger(formStep?.fieldNames))) return;
-    if (stepIndex === FORM_STEPS.length - 1) await startPairing();
-    setStepIndex(stepIndex + 1);
+    if (formStepIndex < formSteps.length - 1) setFormStepIndex(formStepIndex + 1);
+    else await submitForm('automatic');
   }
 
-  let failureMessage: string | undefined;
-  if (pairing.error) failureMessage = getErrorMessage(pairing.error);
-  if (pairing.data && 'errorCode' in pairing.data) {
-    failureMessage = t(`failures.${pairing.data.errorCode}`);
-  }
-
+  const retryPairing = (): Promise<void> => submitForm('automatic');
   return (
     <Screen
-      title={t('title')}
+      title={cabinet ? t(`cabinets:${cabinet.paired ? 'changeWifi' : 'pairAgain'}`) : t('title')}
       actions={
         <Text variant="detail" color="textSecondary">
-          {t('step', { step: stepIndex + 1, stepCount: STEP_COUNT })}
+          {t('step', { step: stepIndex + 1, stepCount })}
         </Text>
       }
       footer={
-        (formStep || failureMessage) && (
-          <>
-            {formStep ? (
-              <Button label={t('common:continue')} onPress={submitStep} />
-            ) : (
-              <Button label={t('common:retry')} onPress={startPairing} />
-            )}
-            {stepIndex > 0 && (
-              <Button
-                variant="text"
-                label={t('common:back')}
-                onPress={() => setStepIndex(stepIndex - 1)}
-              />
-            )}
-          </>
-        )
+        <>
+          {formStep && <Button label={t('common:continue')} onPress={submitStep} />}
+          {hasFailed && <Button label={t('common:retry')} onPress={retryPairing} />}
+          {state.status === 'awaitingManualJoin' && (
+            <Button label={t('manualJoin.confirm')} onPress={() => submitForm('joined')} />
+          )}
+          {stepIndex > 0 && (
+            <Button
+              variant="text"
+              label={t(state.status === 'running' ? 'common:cancel' : 'common:back')}
+              onPress={goToPreviousStep}
+            />
+          )}
+        </>
       }
     >
-      <StepIndicator
-        stepCount={STEP_COUNT}
-        stepIndex={stepIndex}
-        hasFailed={!formStep && Boolean(failureMessage)}
-      />
+      <StepIndicator stepCount={stepCount} stepIndex={stepIndex} hasFailed={hasFailed} />
       {formStep && <formStep.Component control={control} onSubmit={submitStep} />}
-      {!formStep && (failureMessage ? <FailureStep title={failureMessage} /> : <WaitingStep />)}
+      {state.status === 'running' && <WaitingStep stage={state.stage} deadline={state.deadline} />}
+      {state.status === 'awaitingManualJoin' && <ManualJoinStep control={control} />}
+      {state.status === 'requestFailed' && <RequestFailureStep message={state.message} />}
+      {state.status === 'failed' && (
+        <FailureStep
+          control={control}
+          observation={state.observation}
+          onSubmit={retryPairing}
+          onJoinManually={() => submitForm('manual')}
+        />
+      )}
     </Screen>
   );
 }

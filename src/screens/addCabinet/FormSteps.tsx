@@ -1,24 +1,21 @@
-import { useState, type ReactElement } from 'react';
-import { useController, useWatch, type Control } from 'react-hook-form';
+import type { ReactElement } from 'react';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 
 import { CATEGORIES } from '../../cabinets/categories';
+import { CabinetIllustration } from '../../components/CabinetIllustration';
 import { FormTextField } from '../../components/fields/TextField';
 import { Icon } from '../../components/Icon';
-import { IconButton } from '../../components/IconButton';
 import { CategoryTile } from '../../components/IconTile';
 import { cardStyles, Column, Touchable } from '../../components/layout';
 import { Text } from '../../components/Text';
-import type { PairingFormValues } from '../../pairing/pairingSchema';
 import { spacing } from '../../theme/dimensions';
+import { PasswordField, SetupCodeField, SsidField, type StepProps } from './fields';
 
-interface StepProps {
-  control: Control<PairingFormValues>;
-  onSubmit: () => void;
-}
+type StepName = 'category' | 'name' | 'hotspot' | 'wifi' | 'manualJoin';
 
-function StepHeading({ step }: { step: 'category' | 'name' | 'hotspot' | 'wifi' }): ReactElement {
+export function StepHeading({ step }: { step: StepName }): ReactElement {
   const { t } = useTranslation('pairing');
   return (
     <Column $gap="xs">
@@ -80,57 +77,25 @@ export function NameStep({ control, onSubmit }: StepProps): ReactElement {
   );
 }
 
-export function HotspotStep({ control, onSubmit }: StepProps): ReactElement {
-  const { t } = useTranslation('pairing');
+export function HotspotStep(props: StepProps): ReactElement {
   return (
     <Column $gap="xl">
       <StepHeading step="hotspot" />
-      <FormTextField
-        control={control}
-        name="setupCode"
-        label={t('setupCode')}
-        placeholder={t('setupCodePlaceholder')}
-        isMonospace
-        autoCapitalize="characters"
-        autoCorrect={false}
-        onSubmitEditing={onSubmit}
-      />
+      <Column $align="center">
+        <CabinetIllustration size={148} />
+      </Column>
+      <SetupCodeField {...props} />
     </Column>
   );
 }
 
-export function WifiStep({ control, onSubmit }: StepProps): ReactElement {
-  const { t } = useTranslation('pairing');
-  const [isPasswordVisible, setIsPasswordVisible] = useState(false);
+export function WifiStep(props: StepProps): ReactElement {
   return (
     <Column $gap="xl">
       <StepHeading step="wifi" />
       <Column $gap="md">
-        <FormTextField
-          control={control}
-          name="ssid"
-          label={t('ssid')}
-          autoCapitalize="none"
-          autoCorrect={false}
-        />
-        <FormTextField
-          control={control}
-          name="password"
-          label={t('password')}
-          hint={t('passwordHint')}
-          secureTextEntry={!isPasswordVisible}
-          autoCapitalize="none"
-          autoCorrect={false}
-          onSubmitEditing={onSubmit}
-          trailing={
-            <IconButton
-              icon={isPasswordVisible ? 'eye-off-outline' : 'eye-outline'}
-              color="textSecondary"
-              label={t(isPasswordVisible ? 'hidePassword' : 'showPassword')}
-              onPress={() => setIsPasswordVisible(!isPasswordVisible)}
-            />
-          }
-        />
+        <SsidField control={props.control} />
+        <PasswordField {...props} />
       </Column>
     </Column>
   );

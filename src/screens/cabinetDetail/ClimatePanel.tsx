@@ -2,9 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Cabinet } from '../../api/schema';
-import { getMetricValues, type ConnectionStatus } from '../../cabinets/cabinetStatus';
+import {
+  getBreachDirection,
+  getMetricValues,
+  type ConnectionStatus,
+} from '../../cabinets/cabinetStatus';
 import { METRICS, useClimateFormat } from '../../cabinets/climateFormat';
 import { CabinetStatusLine } from '../../components/CabinetStatusLine';
+import { Icon } from '../../components/Icon';
 import { Card, Column, Row } from '../../components/layout';
 import { Text } from '../../components/Text';
 
@@ -20,15 +25,22 @@ export function ClimatePanel(props: { cabinet: Cabinet; status: ConnectionStatus
           const { current, target } = getMetricValues(cabinet, metric);
           const { formatValue, formatWithUnit, unitSymbol } = climateFormat[metric];
           const targetText = t('target', { value: formatWithUnit(target) });
+          const direction = status === 'online' && getBreachDirection(cabinet, metric);
+          const breachText = direction ? t(`breach.${metric}.${direction}`) : undefined;
+          const valueText = `${t(`metrics.${metric}`)} ${formatWithUnit(current)}`;
+          const liveColor = direction ? 'danger' : metric;
           return (
             <Column
               key={metric}
               $fill
               accessible
-              aria-label={`${t(`metrics.${metric}`)} ${formatWithUnit(current)}, ${targetText}`}
+              aria-label={[valueText, breachText, targetText].filter(Boolean).join(', ')}
             >
               <Row $align="baseline" $wrap>
-                <Text variant="numberHero" color={status === 'online' ? metric : 'textSecondary'}>
+                <Text
+                  variant="numberHero"
+                  color={status === 'online' ? liveColor : 'textSecondary'}
+                >
                   {formatValue(current)}
                 </Text>
                 <Text variant="secondary" color="textSecondary">
@@ -38,6 +50,14 @@ export function ClimatePanel(props: { cabinet: Cabinet; status: ConnectionStatus
               <Text variant="detail" color="textSecondary">
                 {targetText}
               </Text>
+              {breachText !== undefined && (
+                <Row $gap="xs">
+                  <Icon name="alert" color="danger" size={16} />
+                  <Text variant="detail" color="danger">
+                    {breachText}
+                  </Text>
+                </Row>
+              )}
             </Column>
           );
         })}
