@@ -24,6 +24,8 @@ from vitrine.readings.retention import delete_old_readings
 from vitrine.readings.router import router as readings_router
 from vitrine.reminders.router import router as reminders_router
 from vitrine.reminders.service import count_inspection_points, create_default_inspection
+from vitrine.reports.router import router as reports_router
+from vitrine.reports.snapshots import generate_reports
 from vitrine.scheduler import Job
 from vitrine.tastings.router import router as tastings_router
 from vitrine.tastings.service import count_tasting_points
@@ -41,6 +43,7 @@ ROUTERS = [
     tastings_router,
     reminders_router,
     care_router,
+    reports_router,
     pairing_router,
     auth_router,
     users_router,
@@ -50,6 +53,8 @@ ROUTERS = [
 JOBS = [
     Job(raise_offline_alerts, "* * * * *"),
     Job(send_alert_mails, "* * * * *"),
+    # A month ends on a quarter of an hour in every time zone.
+    Job(generate_reports, "*/15 * * * *"),
     Job(delete_old_readings, "7 * * * *"),
     Job(delete_old_codes, "17 * * * *"),
     Job(delete_old_commands, "27 3 * * *"),

@@ -12,6 +12,7 @@ from dev.seed.cabinets import seed_cabinets
 from dev.seed.collection import seed_collection
 from dev.seed.readings import top_up_readings
 from dev.seed.reminders import seed_reminders
+from dev.seed.reports import seed_reports
 from vitrine.context import AppContext
 from vitrine.readings.models import RETENTION
 from vitrine.users.models import UserRow
@@ -28,6 +29,7 @@ SEEDS: list[Callable[[AppContext, AsyncSession, UserRow], Awaitable[None]]] = [
     seed_collection,
     seed_reminders,
     seed_alerts,
+    seed_reports,
 ]
 
 

@@ -25,12 +25,13 @@ from vitrine.users.service import get_user
 MAX_ITEM_COUNT = 10_000
 POINTS_PER_ITEM = 5
 
+PHOTO_URL = (literal(PHOTO_URL_PREFIX) + cast(ItemRow.photo_id, Text)).label("photo_url")
 # Plain columns, because building 10,000 ORM objects would dominate the list's response time.
 SELECT_ITEMS = (
     select(
         *(column for column in ItemRow.__table__.columns if column.name != "unit_price"),
         cast(ItemRow.unit_price, Text).label("unit_price"),
-        (literal(PHOTO_URL_PREFIX) + cast(ItemRow.photo_id, Text)).label("photo_url"),
+        PHOTO_URL,
     )
     .where(ItemRow.deleted_at.is_(None))
     .order_by(ItemRow.created_at, ItemRow.id)
