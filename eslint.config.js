@@ -10,6 +10,7 @@ const DOMAIN_DIRECTORIES = [
   'imports',
   'items',
   'levels',
+  'money',
   'pairing',
   'reminders',
   'reports',

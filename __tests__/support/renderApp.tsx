@@ -8,7 +8,9 @@ import { apiClient } from '../../src/api/client';
 import { setAuthState } from '../../src/auth/authStore';
 import { hideSnackbar, resolveConfirmation } from '../../src/store/feedbackStore';
 import { applyUserPreferences } from '../../src/store/preferencesStore';
+import { createFakePhotoGateway } from './collectionFactories';
 import { createUser } from './factories';
+import { FakeCollectionApi } from './FakeCollectionApi';
 
 export const API_URL = 'https://api.vitrine.example';
 export const SESSION = { token: 'token-1', userId: 'user-1' };
@@ -38,7 +40,14 @@ export function createTokenStorage(session = SESSION) {
 
 /** Renders the whole app, signed in by default, with fake timers. Returns its gateways. */
 export async function renderApp(gatewayOverrides = {}) {
-  const gateways = { tokenStorage: createTokenStorage(), ...gatewayOverrides };
+  const gateways = {
+    datePicker: { presentation: 'dialog', openDialog: jest.fn() },
+    photos: createFakePhotoGateway(),
+    tokenStorage: createTokenStorage(),
+    ...gatewayOverrides,
+  };
+  // An empty collection, unless the test has registered its own first.
+  new FakeCollectionApi(mockApi);
   const App = createApp({ apiUrl: API_URL, gateways });
   render(<App />);
   await advanceTime(10);

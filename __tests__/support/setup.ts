@@ -31,5 +31,11 @@ jest.mock('expo-localization', () => ({
   ]),
   getCalendars: jest.fn(() => [{ timeZone: 'Europe/Berlin' }]),
 }));
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 84 }),
+}));
 
 configure({ asyncUtilTimeout: 10_000 });

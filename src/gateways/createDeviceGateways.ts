@@ -1,10 +1,14 @@
+import { createDatePickerGateway } from './datePickerGateway';
 import type { Gateways } from './gateways';
 import { createHotspotGateway } from './hotspotGateway';
+import { createPhotoGateway } from './photoGateway';
 import { createTokenStorageGateway } from './tokenStorageGateway';
 
 export function createDeviceGateways(): Gateways {
   return {
+    datePicker: createDatePickerGateway(),
     hotspot: createHotspotGateway(),
+    photos: createPhotoGateway(),
     tokenStorage: createTokenStorageGateway(),
   };
 }

@@ -1,11 +1,15 @@
 import { createContext, use } from 'react';
 
+import type { DatePickerGateway } from './datePickerGateway';
 import type { HotspotGateway } from './hotspotGateway';
+import type { PhotoGateway } from './photoGateway';
 import type { TokenStorageGateway } from './tokenStorageGateway';
 
 /** The phone capabilities that a test or the browser preview cannot run. */
 export interface Gateways {
+  datePicker: DatePickerGateway;
   hotspot: HotspotGateway;
+  photos: PhotoGateway;
   tokenStorage: TokenStorageGateway;
 }
 

@@ -4,9 +4,7 @@ import type { User } from '../api/schema';
 import { i18n } from '../i18n';
 import { getDeviceDefaults } from '../i18n/deviceDefaults';
 
-interface Preferences extends Pick<User, 'locale' | 'unit'> {
-  appearance: 'system' | 'light' | 'dark';
-}
+type Preferences = Pick<User, 'locale' | 'unit' | 'appearance'>;
 
 /** The display preferences in effect: the phone's until an account supplies its own. */
 export const usePreferencesStore = create<Preferences>(() => {
@@ -14,7 +12,7 @@ export const usePreferencesStore = create<Preferences>(() => {
   return { locale, unit, appearance: 'system' };
 });
 
-export function applyUserPreferences({ locale, unit }: User): void {
+export function applyUserPreferences({ locale, unit, appearance }: Preferences): void {
   if (locale !== i18n.language) void i18n.changeLanguage(locale);
-  usePreferencesStore.setState({ locale, unit });
+  usePreferencesStore.setState({ locale, unit, appearance });
 }

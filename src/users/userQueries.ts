@@ -12,6 +12,7 @@ import type { User, UserUpdate } from '../api/schema';
 
 export const userQuery = queryOptions({
   queryKey: ['user'],
+  meta: { dependsOnCollection: true },
   queryFn: async ({ signal }) => (await apiClient.get<User>('/me', { signal })).data,
 });
 
