@@ -1,6 +1,6 @@
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, type ComponentType, type ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -30,13 +30,8 @@ export function createApp({ apiUrl, gateways }: AppOptions): ComponentType {
   return function App(): ReactElement | null {
     const [areFontsLoaded, fontError] = useFonts(fontAssets);
     const isSessionLoading = useAuthStore((state) => state.status === 'loading');
-    const isReady = (areFontsLoaded || fontError !== null) && !isSessionLoading;
+    if (isSessionLoading || (!areFontsLoaded && !fontError)) return null;
 
-    useEffect(() => {
-      if (isReady) SplashScreen.hide();
-    }, [isReady]);
-
-    if (!isReady) return null;
     return (
       <GestureHandlerRootView style={{ flex: 1 }}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>

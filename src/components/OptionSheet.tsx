@@ -4,7 +4,7 @@ import { FlatList } from 'react-native';
 import styled from 'styled-components/native';
 
 import { sizes, spacing } from '../theme/dimensions';
-import { normalizeText } from '../utils/text';
+import { createTextMatcher, normalizeText } from '../utils/text';
 import { SearchField } from './fields/SearchField';
 import { Icon } from './Icon';
 import { Column, Touchable } from './layout';
@@ -32,10 +32,10 @@ export function OptionSheet<Value>(props: Props<Value>): ReactElement {
   const { title, options, value, onChange, onClose } = props;
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const searchTerm = normalizeText(searchText);
-  const matchingOptions = searchTerm
+  const matchesSearch = createTextMatcher(searchText);
+  const matchingOptions = searchText
     ? options.filter(({ label, description = '' }) =>
-        normalizeText(`${label} ${description}`).includes(searchTerm),
+        matchesSearch(normalizeText(`${label} ${description}`)),
       )
     : options;
 

@@ -5,7 +5,6 @@ import styled from 'styled-components/native';
 
 import { sizes, spacing } from '../theme/dimensions';
 import { IconButton } from './IconButton';
-import { Column } from './layout';
 import { Text } from './Text';
 
 export interface ScreenHeaderProps {
@@ -23,11 +22,11 @@ export function ScreenHeader({ title, isTab = false, actions }: ScreenHeaderProp
       {!isTab && (
         <IconButton icon="chevron-left" size={28} label={t('goBack')} onPress={navigation.goBack} />
       )}
-      <Column $fill>
+      <TitleContainer $isTab={isTab}>
         <Text role="heading" variant={isTab ? 'display' : 'title'} numberOfLines={2}>
           {title}
         </Text>
-      </Column>
+      </TitleContainer>
       {actions}
     </Container>
   );
@@ -35,9 +34,17 @@ export function ScreenHeader({ title, isTab = false, actions }: ScreenHeaderProp
 
 const Container = styled.View<{ $isTab: boolean }>`
   flex-direction: row;
+  flex-wrap: ${({ $isTab }) => ($isTab ? 'wrap' : 'nowrap')};
   align-items: center;
   gap: ${spacing.xs}px;
   min-height: 64px;
   padding: ${spacing.sm}px ${sizes.screenMargin}px ${spacing.sm}px
     ${({ $isTab }) => ($isTab ? sizes.screenMargin : spacing.sm)}px;
+`;
+
+/** A tab's title keeps its width and moves the actions to the next line. Other titles wrap. */
+const TitleContainer = styled.View<{ $isTab: boolean }>`
+  flex-grow: 1;
+  flex-shrink: 1;
+  flex-basis: ${({ $isTab }) => ($isTab ? 'auto' : '0px')};
 `;

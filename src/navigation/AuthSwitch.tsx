@@ -1,5 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
+import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTheme } from 'styled-components/native';
 
@@ -7,29 +8,49 @@ import { createQueryClient } from '../api/queryClient';
 import { useAuthStore } from '../auth/authStore';
 import { restoreSession } from '../auth/session';
 import { StorageErrorScreen } from '../screens/StorageErrorScreen';
+import { SyncProvider } from '../sync/SyncProvider';
 import { createNavigationTheme } from '../theme/themes';
 import { RootNavigator } from './RootNavigator';
 import { SignInNavigator } from './SignInNavigator';
 
-/** Chooses the navigator. Each session gets its own query client, so no data outlives it. */
+/** Chooses the navigator. Each session has its own query client, so no data outlives it. */
 export function AuthSwitch(): ReactElement {
   const authState = useAuthStore();
-  const navigationTheme = createNavigationTheme(useTheme());
-  const sessionKey = authState.status === 'signedIn' ? authState.session.token : authState.status;
+  const [signInQueryClient] = useState(createQueryClient);
 
+  if (authState.status === 'signedIn') {
+    return (
+      <SyncProvider userId={authState.session.userId} renderError={renderStorageError}>
+        <NavigationRoot>
+          <RootNavigator />
+        </NavigationRoot>
+      </SyncProvider>
+    );
+  }
+  if (authState.status === 'storageError') return renderStorageError(restoreSession);
   return (
-    <SessionQueryProvider key={sessionKey}>
-      <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
-        {authState.status === 'signedIn' && <RootNavigator />}
-        {authState.status === 'signedOut' && <SignInNavigator />}
-        {authState.status === 'storageError' && <StorageErrorScreen onRetry={restoreSession} />}
-      </NavigationContainer>
-    </SessionQueryProvider>
+    <QueryClientProvider client={signInQueryClient}>
+      <NavigationRoot>
+        <SignInNavigator />
+      </NavigationRoot>
+    </QueryClientProvider>
   );
 }
 
-function SessionQueryProvider({ children }: PropsWithChildren): ReactElement {
-  const [queryClient] = useState(createQueryClient);
-  useEffect(() => () => queryClient.clear(), [queryClient]);
-  return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
+function renderStorageError(retry: () => void): ReactElement {
+  return (
+    <NavigationRoot>
+      <StorageErrorScreen onRetry={retry} />
+    </NavigationRoot>
+  );
+}
+
+function NavigationRoot({ children }: PropsWithChildren): ReactElement {
+  const navigationTheme = createNavigationTheme(useTheme());
+  useEffect(() => SplashScreen.hide(), []);
+  return (
+    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+      {children}
+    </NavigationContainer>
+  );
 }

@@ -1,9 +1,15 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { LevelCelebration } from '../components/levels/LevelCelebration';
 import { AddCabinetScreen } from '../screens/AddCabinetScreen';
 import { CabinetDetailScreen } from '../screens/CabinetDetailScreen';
 import { CabinetSettingsScreen } from '../screens/CabinetSettingsScreen';
+import { ItemDetailScreen } from '../screens/ItemDetailScreen';
+import { ItemFormScreen } from '../screens/ItemFormScreen';
+import { LevelScreen } from '../screens/LevelScreen';
+import { RejectedEditsScreen } from '../screens/RejectedEditsScreen';
+import { TastingFormScreen } from '../screens/TastingFormScreen';
 import { useUserPreferencesSync } from '../users/useUserPreferencesSync';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
@@ -13,11 +19,19 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 export function RootNavigator(): ReactElement {
   useUserPreferencesSync();
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen name="AddCabinet" component={AddCabinetScreen} />
-      <Stack.Screen name="CabinetDetail" component={CabinetDetailScreen} />
-      <Stack.Screen name="CabinetSettings" component={CabinetSettingsScreen} />
-    </Stack.Navigator>
+    <>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="AddCabinet" component={AddCabinetScreen} />
+        <Stack.Screen name="CabinetDetail" component={CabinetDetailScreen} />
+        <Stack.Screen name="CabinetSettings" component={CabinetSettingsScreen} />
+        <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
+        <Stack.Screen name="ItemForm" component={ItemFormScreen} />
+        <Stack.Screen name="Level" component={LevelScreen} />
+        <Stack.Screen name="RejectedEdits" component={RejectedEditsScreen} />
+        <Stack.Screen name="TastingForm" component={TastingFormScreen} />
+      </Stack.Navigator>
+      <LevelCelebration />
+    </>
   );
 }

@@ -14,6 +14,13 @@ export type RootStackParamList = {
   AddCabinet: { cabinetId: string } | undefined;
   CabinetSettings: { cabinetId: string };
   CabinetDetail: { cabinetId: string };
+  ItemDetail: { itemId: string };
+  /** Edits `itemId`, or creates an item in `cabinetId`. */
+  ItemForm: { itemId?: string; cabinetId?: string } | undefined;
+  /** Edits `tastingId`, or creates a tasting of `itemId`. */
+  TastingForm: { tastingId?: string; itemId?: string } | undefined;
+  RejectedEdits: undefined;
+  Level: undefined;
 };
 
 export type SignInStackParamList = {

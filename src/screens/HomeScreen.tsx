@@ -1,58 +1,51 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePolledCabinets } from '../cabinets/cabinetQueries';
-import { Button } from '../components/Button';
-import { CabinetIllustration } from '../components/CabinetIllustration';
-import { EmptyState } from '../components/EmptyState';
-import { IconButton } from '../components/IconButton';
-import { OfflineBanner } from '../components/OfflineBanner';
+import { LevelBadge } from '../components/levels/LevelBadge';
 import { QueryContent } from '../components/QueryContent';
 import { Screen } from '../components/Screen';
-import { SectionHeader } from '../components/SectionHeader';
-import { ListSkeleton } from '../components/Skeleton';
-import { CabinetCard } from './home/CabinetCard';
+import { CardSkeleton, ListSkeleton } from '../components/Skeleton';
+import { SyncBanners } from '../components/SyncBanners';
+import { useRefetchActiveQueries } from '../hooks/useRefetchActiveQueries';
+import { calculateLevelProgress } from '../levels/levels';
+import { useCollection } from '../sync/SyncProvider';
+import { useUser } from '../users/userQueries';
+import { CabinetSection } from './home/CabinetSection';
+import { CollectionSummary } from './home/CollectionSummary';
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation('home');
-  const navigation = useNavigation();
+  const { data: user } = useUser();
   const cabinetsQuery = usePolledCabinets();
-  const openAddCabinet = (): void => navigation.navigate('AddCabinet');
+  const collectionQuery = useCollection();
+  const refetchActiveQueries = useRefetchActiveQueries();
 
   return (
-    <Screen isTab title={t('title')} onRefresh={cabinetsQuery.refetch}>
-      <OfflineBanner />
-      <QueryContent query={cabinetsQuery} skeleton={<ListSkeleton />}>
-        {(cabinets) =>
-          cabinets.length === 0 ? (
-            <EmptyState
-              illustration={<CabinetIllustration />}
-              title={t('empty.title')}
-              message={t('empty.message')}
-            >
-              <Button label={t('empty.addCabinet')} onPress={openAddCabinet} />
-            </EmptyState>
-          ) : (
-            <>
-              <SectionHeader
-                title={t('cabinets')}
-                action={
-                  <IconButton
-                    icon="plus"
-                    color="primary"
-                    label={t('addCabinet')}
-                    onPress={openAddCabinet}
-                  />
-                }
-              />
-              {cabinets.map((cabinet) => (
-                <CabinetCard key={cabinet.id} cabinet={cabinet} />
-              ))}
-            </>
-          )
-        }
+    <Screen
+      isTab
+      title={t('title')}
+      actions={user && <LevelBadge level={calculateLevelProgress(user.points).level} />}
+      onRefresh={refetchActiveQueries}
+    >
+      <SyncBanners />
+      <QueryContent
+        query={{ ...collectionQuery, refetch: refetchActiveQueries }}
+        skeleton={<CardSkeleton height={140} />}
+      >
+        {({ items }) => <CollectionSummary items={items} />}
       </QueryContent>
+      {/* One error message is enough when both queries have failed. */}
+      {(cabinetsQuery.data || collectionQuery.data || !collectionQuery.error) && (
+        <QueryContent query={cabinetsQuery} skeleton={<ListSkeleton />}>
+          {(cabinets) => (
+            <CabinetSection
+              cabinets={cabinets}
+              hasItems={Boolean(collectionQuery.data?.items.length)}
+            />
+          )}
+        </QueryContent>
+      )}
     </Screen>
   );
 }

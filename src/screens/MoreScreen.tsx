@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { revokeSession } from '../auth/session';
+import { useSignOut } from '../auth/useSignOut';
 import { Screen } from '../components/Screen';
 import { SettingsGroup, SettingsRow } from '../components/SettingsRow';
 import { useUser } from '../users/userQueries';
@@ -9,6 +9,7 @@ import { useUser } from '../users/userQueries';
 export function MoreScreen(): ReactElement {
   const { t } = useTranslation(['common', 'auth']);
   const { data: user } = useUser();
+  const signOut = useSignOut();
   return (
     <Screen isTab title={t('tabs.more')}>
       <SettingsGroup>
@@ -16,7 +17,7 @@ export function MoreScreen(): ReactElement {
           icon="logout"
           label={t('auth:signOut')}
           description={user?.email}
-          onPress={revokeSession}
+          onPress={signOut}
         />
       </SettingsGroup>
     </Screen>

@@ -1,0 +1,84 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { FAB } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import styled from 'styled-components/native';
+
+import { radii, sizes, spacing } from '../theme/dimensions';
+import { Column } from './layout';
+import { useRefreshControl } from './useRefreshControl';
+
+const ACTION_BUTTON_CLEARANCE = 88;
+
+interface Props<Row> extends Pick<FlashListProps<Row>, 'renderItem' | 'getItemType'> {
+  rows: readonly Row[];
+  /** Scrolls with the rows. It also holds the loading, empty and error states. */
+  header: ReactNode;
+  /** The floating plus button. */
+  addAction?: { label: string; onPress: () => void };
+  /** The tab bar already clears the bottom inset. */
+  isInTab?: boolean;
+  onRefresh?: () => Promise<unknown>;
+  onEndReached?: () => void;
+  footer?: ReactElement;
+}
+
+/** The virtualized content of a `ScreenFrame`. */
+export function ScreenList<Row extends { id: string }>(props: Props<Row>): ReactElement {
+  const { rows, header, footer, addAction, isInTab, onRefresh, ...listProps } = props;
+  const insets = useSafeAreaInsets();
+  const refreshControl = useRefreshControl(onRefresh);
+  const bottomInset = isInTab ? 0 : insets.bottom;
+
+  return (
+    <Column $fill>
+      <FlashList
+        {...listProps}
+        data={rows}
+        keyExtractor={getRowId}
+        // By default, the list follows its first visible row to wherever a new sort order puts it.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        refreshControl={refreshControl}
+        ListHeaderComponent={<Header $gap="md">{header}</Header>}
+        ListFooterComponent={footer}
+        ItemSeparatorComponent={RowSeparator}
+        contentContainerStyle={{
+          paddingHorizontal: sizes.screenMargin,
+          paddingBottom: bottomInset + (addAction ? ACTION_BUTTON_CLEARANCE : spacing.xl),
+        }}
+      />
+      {addAction && (
+        <FAB
+          icon="plus"
+          mode="flat"
+          accessibilityLabel={addAction.label}
+          onPress={addAction.onPress}
+          style={{
+            position: 'absolute',
+            right: sizes.screenMargin,
+            bottom: bottomInset + spacing.md,
+            borderRadius: radii.round,
+          }}
+        />
+      )}
+    </Column>
+  );
+}
+
+function getRowId(row: { id: string }): string {
+  return row.id;
+}
+
+function RowSeparator(): ReactElement {
+  return <Separator />;
+}
+
+const Header = styled(Column)`
+  padding-bottom: ${spacing.md}px;
+`;
+
+const Separator = styled.View`
+  height: ${spacing.md}px;
+`;

@@ -1,0 +1,90 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+
+import type { Cabinet } from '../../api/schema';
+import { useFormatters } from '../../hooks/useFormatters';
+import { ITEM_SORT_ORDERS } from '../../items/itemSelection';
+import { calculateTotals } from '../../items/itemTotals';
+import type { ItemListState } from '../../items/useItemList';
+import { formatMoney } from '../../money/formatMoney';
+import { convertSubtotals } from '../../money/money';
+import { useCurrencySettings } from '../../money/useCurrencySettings';
+import { spacing } from '../../theme/dimensions';
+import { Chip } from '../Chip';
+import { ChipRow } from '../ChipRow';
+import { SearchField } from '../fields/SearchField';
+import { IconButton } from '../IconButton';
+import { Row } from '../layout';
+import { OptionSheet } from '../OptionSheet';
+import { Text } from '../Text';
+
+interface Props {
+  list: ItemListState;
+  /** The cabinets to offer as filters. */
+  cabinets: Cabinet[];
+}
+
+export function ItemListControls({ list, cabinets }: Props): ReactElement {
+  const { t } = useTranslation('items');
+  const formatters = useFormatters();
+  const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
+  const { pieceCount, subtotals } = calculateTotals(list.items);
+  const { amounts } = convertSubtotals(subtotals, useCurrencySettings());
+  const filterOptions = [
+    { key: 'all', label: t('filters.all') },
+    ...cabinets.map(({ id, name }) => ({ key: id, label: name })),
+    ...(cabinets.length > 0 ? [{ key: 'noCabinet', label: t('noCabinet') }] : []),
+    { key: 'finished', label: t('filters.finished') },
+  ];
+
+  return (
+    <>
+      <SearchField
+        label={t('search')}
+        value={list.searchText}
+        onChangeText={list.setSearchText}
+        trailing={
+          <IconButton
+            icon="sort-variant"
+            label={t('sort.title')}
+            onPress={() => setIsSortSheetOpen(true)}
+          />
+        }
+      />
+      <ChipRow>
+        {filterOptions.map(({ key, label }) => (
+          <Chip
+            key={key}
+            label={label}
+            isSelected={key === list.filterKey}
+            onPress={() => list.setFilterKey(key)}
+          />
+        ))}
+      </ChipRow>
+      {pieceCount > 0 && (
+        <Summary testID="list-totals" $justify="space-between" $gap="md" $align="flex-start">
+          <Text variant="detail" color="textSecondary" style={{ flexShrink: 0 }}>
+            {t('pieceCount', { count: pieceCount })}
+          </Text>
+          <Text variant="numberSmall" color="textSecondary" align="right">
+            {amounts.map((amount) => formatMoney(amount, formatters)).join(' + ')}
+          </Text>
+        </Summary>
+      )}
+      {isSortSheetOpen && (
+        <OptionSheet
+          title={t('sort.title')}
+          options={ITEM_SORT_ORDERS.map((value) => ({ value, label: t(`sort.${value}`) }))}
+          value={list.sortOrder}
+          onChange={list.setSortOrder}
+          onClose={() => setIsSortSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const Summary = styled(Row)`
+  padding: 0px ${spacing.xs}px;
+`;
