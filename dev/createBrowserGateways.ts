@@ -1,5 +1,6 @@
 import type { Gateways } from '../src/gateways/gateways';
 import { createBrowserDatePickerGateway } from './fakes/browserDatePickerGateway';
+import { createBrowserFileGateway } from './fakes/browserFileGateway';
 import { createBrowserPhotoGateway } from './fakes/browserPhotoGateway';
 import { createBrowserTokenStorageGateway } from './fakes/browserTokenStorageGateway';
 
@@ -7,6 +8,7 @@ import { createBrowserTokenStorageGateway } from './fakes/browserTokenStorageGat
 export function createBrowserGateways(): Omit<Gateways, 'hotspot'> {
   return {
     datePicker: createBrowserDatePickerGateway(),
+    files: createBrowserFileGateway(),
     photos: createBrowserPhotoGateway(),
     tokenStorage: createBrowserTokenStorageGateway(),
   };

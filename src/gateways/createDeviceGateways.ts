@@ -1,4 +1,5 @@
 import { createDatePickerGateway } from './datePickerGateway';
+import { createFileGateway } from './fileGateway';
 import type { Gateways } from './gateways';
 import { createHotspotGateway } from './hotspotGateway';
 import { createPhotoGateway } from './photoGateway';
@@ -7,6 +8,7 @@ import { createTokenStorageGateway } from './tokenStorageGateway';
 export function createDeviceGateways(): Gateways {
   return {
     datePicker: createDatePickerGateway(),
+    files: createFileGateway(),
     hotspot: createHotspotGateway(),
     photos: createPhotoGateway(),
     tokenStorage: createTokenStorageGateway(),

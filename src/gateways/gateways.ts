@@ -1,6 +1,7 @@
 import { createContext, use } from 'react';
 
 import type { DatePickerGateway } from './datePickerGateway';
+import type { FileGateway } from './fileGateway';
 import type { HotspotGateway } from './hotspotGateway';
 import type { PhotoGateway } from './photoGateway';
 import type { TokenStorageGateway } from './tokenStorageGateway';
@@ -8,6 +9,7 @@ import type { TokenStorageGateway } from './tokenStorageGateway';
 /** The phone capabilities that a test or the browser preview cannot run. */
 export interface Gateways {
   datePicker: DatePickerGateway;
+  files: FileGateway;
   hotspot: HotspotGateway;
   photos: PhotoGateway;
   tokenStorage: TokenStorageGateway;

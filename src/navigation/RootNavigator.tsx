@@ -5,10 +5,19 @@ import { LevelCelebration } from '../components/levels/LevelCelebration';
 import { AddCabinetScreen } from '../screens/AddCabinetScreen';
 import { CabinetDetailScreen } from '../screens/CabinetDetailScreen';
 import { CabinetSettingsScreen } from '../screens/CabinetSettingsScreen';
+import { DeleteAccountScreen } from '../screens/DeleteAccountScreen';
+import { ExchangeRatesScreen } from '../screens/ExchangeRatesScreen';
+import { ExportScreen } from '../screens/ExportScreen';
+import { ImportScreen } from '../screens/ImportScreen';
 import { ItemDetailScreen } from '../screens/ItemDetailScreen';
 import { ItemFormScreen } from '../screens/ItemFormScreen';
 import { LevelScreen } from '../screens/LevelScreen';
 import { RejectedEditsScreen } from '../screens/RejectedEditsScreen';
+import { ReminderFormScreen } from '../screens/ReminderFormScreen';
+import { ReportDetailScreen } from '../screens/ReportDetailScreen';
+import { ReportsScreen } from '../screens/ReportsScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import { ShopScreen } from '../screens/ShopScreen';
 import { TastingFormScreen } from '../screens/TastingFormScreen';
 import { useUserPreferencesSync } from '../users/useUserPreferencesSync';
 import { TabNavigator } from './TabNavigator';
@@ -30,6 +39,15 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Level" component={LevelScreen} />
         <Stack.Screen name="RejectedEdits" component={RejectedEditsScreen} />
         <Stack.Screen name="TastingForm" component={TastingFormScreen} />
+        <Stack.Screen name="ReminderForm" component={ReminderFormScreen} />
+        <Stack.Screen name="Reports" component={ReportsScreen} />
+        <Stack.Screen name="ReportDetail" component={ReportDetailScreen} />
+        <Stack.Screen name="Shop" component={ShopScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="ExchangeRates" component={ExchangeRatesScreen} />
+        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+        <Stack.Screen name="Import" component={ImportScreen} />
+        <Stack.Screen name="Export" component={ExportScreen} />
       </Stack.Navigator>
       <LevelCelebration />
     </>

@@ -21,6 +21,17 @@ export type RootStackParamList = {
   TastingForm: { tastingId?: string; itemId?: string } | undefined;
   RejectedEdits: undefined;
   Level: undefined;
+  /** Edits `reminderId`, or creates a reminder for `cabinetId`. */
+  ReminderForm: { reminderId?: string; cabinetId?: string } | undefined;
+  Reports: undefined;
+  /** `period` is `YYYY-MM` or `YYYY`. */
+  ReportDetail: { period: string };
+  Shop: undefined;
+  Settings: undefined;
+  ExchangeRates: undefined;
+  DeleteAccount: undefined;
+  Import: undefined;
+  Export: undefined;
 };
 
 export type SignInStackParamList = {

@@ -12,7 +12,7 @@ import { CabinetCard } from './CabinetCard';
 
 export function CabinetSection(props: { cabinets: Cabinet[]; hasItems: boolean }): ReactElement {
   const { cabinets, hasItems } = props;
-  const { t } = useTranslation('home');
+  const { t } = useTranslation(['home', 'items']);
   const navigation = useNavigation();
   const openAddCabinet = (): void => navigation.navigate('AddCabinet');
 
@@ -25,11 +25,18 @@ export function CabinetSection(props: { cabinets: Cabinet[]; hasItems: boolean }
       >
         <Button label={t('empty.addCabinet')} onPress={openAddCabinet} />
         {!hasItems && (
-          <Button
-            variant="text"
-            label={t('empty.addItems')}
-            onPress={() => navigation.navigate('ItemForm')}
-          />
+          <>
+            <Button
+              variant="text"
+              label={t('empty.addItems')}
+              onPress={() => navigation.navigate('ItemForm')}
+            />
+            <Button
+              variant="text"
+              label={t('items:importAction')}
+              onPress={() => navigation.navigate('Import')}
+            />
+          </>
         )}
       </EmptyState>
     );

@@ -1,0 +1,5 @@
+import type { FileGateway } from '../../src/gateways/fileGateway';
+
+export function createBrowserFileGateway(): FileGateway {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type FileGateway = object;
+
+export function createFileGateway(): FileGateway {
+  return {};
+}

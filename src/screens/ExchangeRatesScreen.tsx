@@ -1,0 +1,3 @@
+export function ExchangeRatesScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReminderFormScreen(): null {
+  return null;
+}
