@@ -3,4 +3,6 @@ pytest_plugins = [
     "tests.fixtures.application",
     "tests.fixtures.accounts",
     "tests.fixtures.cabinets",
+    "tests.fixtures.collection",
+    "tests.fixtures.alerts",
 ]
