@@ -14,7 +14,8 @@ function getCurrencyName(currency: string, formatters: Formatters): string {
     .getNumberFormat({ style: 'currency', currency, currencyDisplay: 'name' })
     .format(2)
     .replace(/2([.,]0+)?/, '')
-    .trim();
+    .trim()
+    .replace(/^./, (letter) => letter.toUpperCase());
 }
 
 /** Returns every currency with its name in the user's language, the common ones first. */

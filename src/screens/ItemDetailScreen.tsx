@@ -52,7 +52,7 @@ export function ItemDetailScreen({ route, navigation }: ScreenProps<'ItemDetail'
 
   return (
     <ScreenFrame
-      title={item.name}
+      title={t(`common:categories.${item.category}`)}
       actions={
         <IconButton
           icon="pencil-outline"

@@ -22,7 +22,11 @@ export function SelectField<Value>(props: Props<Value>): ReactElement {
       <PickerField
         {...fieldProps}
         icon="chevron-down"
-        valueText={selectedOption?.label ?? t('choose')}
+        valueText={
+          selectedOption
+            ? [selectedOption.label, selectedOption.description].filter(Boolean).join(' · ')
+            : t('choose')
+        }
         isPlaceholder={!selectedOption}
         onPress={() => setIsOpen(true)}
       />

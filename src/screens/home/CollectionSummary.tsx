@@ -1,12 +1,12 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Column, Row } from '../../components/layout';
+import { ValueAndCount } from '../../components/items/ValueAndCount';
+import { Card } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { calculateBrandMix } from '../../items/brands';
 import { calculateTotals } from '../../items/itemTotals';
-import { formatMoney } from '../../money/formatMoney';
 import { convertSubtotals } from '../../money/money';
 import { useCurrencySettings } from '../../money/useCurrencySettings';
 import type { CollectionItem } from '../../sync/collection';
@@ -23,32 +23,10 @@ export const CollectionSummary = memo(function CollectionSummary(props: {
 
   return (
     <Card $gap="md">
-      <Row $wrap $justify="space-between" $align="flex-start" $gap="sm">
-        <Column accessible style={{ flexShrink: 1 }}>
-          <Text variant="caption" color="textSecondary">
-            {t('estimatedValue')}
-          </Text>
-          {amounts.map((amount, index) => (
-            <Text
-              key={amount.currency}
-              testID="estimated-value"
-              variant={index === 0 ? 'numberLarge' : 'number'}
-            >
-              {index === 0
-                ? formatMoney(amount, formatters)
-                : t('furtherAmount', { amount: formatMoney(amount, formatters) })}
-            </Text>
-          ))}
-        </Column>
-        <Column accessible $align="flex-end">
-          <Text variant="caption" color="textSecondary">
-            {t('pieces')}
-          </Text>
-          <Text testID="piece-count" variant="numberLarge">
-            {formatters.formatNumber(pieceCount)}
-          </Text>
-        </Column>
-      </Row>
+      <ValueAndCount
+        value={{ label: t('estimatedValue'), amounts, testID: 'estimated-value' }}
+        count={{ label: t('pieces'), number: pieceCount, testID: 'piece-count' }}
+      />
       {rateDate !== null && (
         <Text variant="caption" color="textSecondary">
           {t('convertedAtRates', { date: formatters.formatDate(rateDate) })}

@@ -8,6 +8,7 @@ import { useCabinets } from '../../cabinets/cabinetQueries';
 import { FactRow } from '../../components/FactRow';
 import { CategoryTile } from '../../components/IconTile';
 import { UnsyncedLabel } from '../../components/items/UnsyncedLabel';
+import { ValueAndCount } from '../../components/items/ValueAndCount';
 import { Card, Column, Row } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -26,14 +27,13 @@ interface Props {
 }
 
 export function ItemOverview({ item, averageRating }: Props): ReactElement {
-  const { t } = useTranslation(['items', 'tastings', 'common']);
+  const { t } = useTranslation(['items', 'tastings']);
   const { colors } = useTheme();
   const formatters = useFormatters();
   const photoSource = usePhotoSource(item, 'full');
   const isUnsynced = useUnsyncedIds().has(item.id);
   const cabinet = useCabinets().data?.find(({ id }) => id === item.cabinetId);
   const { unit, count } = calculateStorageDuration(item.storedAt, getToday());
-  const category = t(`common:categories.${item.category}`);
 
   return (
     <>
@@ -53,31 +53,21 @@ export function ItemOverview({ item, averageRating }: Props): ReactElement {
         <Row $gap="md">
           <CategoryTile category={item.category} size={56} />
           <Column $fill>
-            <Text variant="title">{item.brand || category}</Text>
+            <Text role="heading" variant="title" selectable>
+              {item.name}
+            </Text>
             {item.brand !== '' && (
-              <Text variant="detail" color="textSecondary">
-                {category}
+              <Text variant="secondary" color="textSecondary">
+                {item.brand}
               </Text>
             )}
             {isUnsynced && <UnsyncedLabel />}
           </Column>
         </Row>
-        <Row $wrap $justify="space-between" $gap="sm">
-          <Column accessible style={{ flexShrink: 1 }}>
-            <Text variant="caption" color="textSecondary">
-              {t('fields.totalValue')}
-            </Text>
-            <Text variant="numberLarge">{formatMoney(calculateTotalValue(item), formatters)}</Text>
-          </Column>
-          <Column accessible $align="flex-end">
-            <Text variant="caption" color="textSecondary">
-              {t('fields.quantity')}
-            </Text>
-            <Text testID="item-quantity" variant="numberLarge">
-              {formatters.formatNumber(item.quantity)}
-            </Text>
-          </Column>
-        </Row>
+        <ValueAndCount
+          value={{ label: t('fields.totalValue'), amounts: [calculateTotalValue(item)] }}
+          count={{ label: t('fields.quantity'), number: item.quantity, testID: 'item-quantity' }}
+        />
       </Card>
       <Card $gap="md">
         <FactRow
