@@ -34,6 +34,18 @@ async def test_photo_is_stored_upright(owner, item):
     assert (await download_image(owner, upload)).size == (20, 40)
 
 
+async def test_photo_with_a_malformed_exif_tag_is_accepted(owner, item):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.Artist] = "text"
+    # Renumber the text tag as XResolution, which must be a number.
+    malformed = exif.tobytes().replace(b"\x01\x3b", b"\x01\x1a")
+
+    upload = await upload_photo(owner, item, encode_image((40, 20), "PNG", exif=malformed))
+
+    assert (await download_image(owner, upload)).size == (20, 40)
+
+
 async def test_photo_loses_its_metadata(owner, item):
     exif = Image.Exif()
     exif[ExifTags.Base.Artist] = "private"

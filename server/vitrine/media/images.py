@@ -1,11 +1,12 @@
 """Decodes an uploaded photo and encodes it again, upright and without metadata."""
 
 import asyncio
+import struct
 from concurrent.futures import ThreadPoolExecutor
 from io import BytesIO
 from typing import BinaryIO, NamedTuple
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from vitrine.errors import ApiError, ErrorCode
 
@@ -42,8 +43,8 @@ def _encode_sizes(file: BinaryIO) -> EncodedPhoto:
         image = _decode_image(file)
     except Image.DecompressionBombError:
         raise PhotoTooLargeError from None
-    # Pillow's decoders report a damaged file with any of these.
-    except (OSError, SyntaxError, ValueError):
+    # Pillow's parsers report a damaged file with any of these.
+    except (OSError, SyntaxError, ValueError, IndexError, struct.error):
         message = f"file must be a complete image in one of {', '.join(ACCEPTED_FORMATS)}"
         raise ApiError(422, ErrorCode.NOT_AN_IMAGE, message) from None
     full_jpeg = _encode_jpeg(image)
@@ -57,10 +58,14 @@ def _decode_image(file: BinaryIO) -> Image.Image:
         if source.width * source.height > MAX_PIXEL_COUNT:
             raise PhotoTooLargeError
         source.thumbnail((FULL_EDGE_PIXELS, FULL_EDGE_PIXELS))
-        upright = ImageOps.exif_transpose(source).convert("RGBA")
+        pixels = source.convert("RGBA")
+        orientation = source.getexif().get(ExifTags.Base.Orientation)
     # A new image carries none of the source's metadata, and JPEG has no transparency.
-    image = Image.new("RGB", upright.size, "white")
-    image.paste(upright, mask=upright)
+    image = Image.new("RGB", pixels.size, "white")
+    image.paste(pixels, mask=pixels)
+    # Transposing the source instead would rewrite all its EXIF tags, and fail on a malformed one.
+    image.getexif()[ExifTags.Base.Orientation] = orientation
+    ImageOps.exif_transpose(image, in_place=True)
     return image
 
 
