@@ -9,6 +9,7 @@ from vitrine.cabinets.devices import Device
 from vitrine.cabinets.models import CabinetRow, SettingsState
 from vitrine.cabinets.schemas import Cabinet, CabinetUpdate, DeviceState
 from vitrine.errors import InvalidFieldsError, NotFoundError
+from vitrine.users.service import get_user
 
 
 async def list_cabinets(session: AsyncSession, owner_id: UUID) -> Sequence[CabinetRow]:
@@ -77,6 +78,8 @@ async def update_cabinet(
 
 async def delete_cabinet(session: AsyncSession, owner_id: UUID, cabinet_id: UUID) -> None:
     """Deleting the row unbinds the device. Foreign keys handle the dependent records."""
+    # This updates the cabinet's items, and every write to items locks their owner first.
+    await get_user(session, owner_id, lock=True)
     await session.delete(await get_cabinet(session, owner_id, cabinet_id, lock=True))
     await session.commit()
 
