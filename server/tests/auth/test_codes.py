@@ -46,7 +46,7 @@ async def test_invalid_address_is_refused(client, inbox, email):
 
 @pytest.mark.parametrize(
     ("locale", "expected"),
-    [("en", "your Vitrine code"), ("fr", "votre code"), ("de", "Ihr"), ("zh", "验证码")],
+    [("en", "your Vitrine code"), ("fr", "votre code"), ("de", "dein"), ("zh", "验证码")],
 )
 async def test_mail_uses_the_requested_language(client, inbox, locale, expected):
     await client.post("/auth/code", json={"email": EMAIL, "locale": locale})

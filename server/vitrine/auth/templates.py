@@ -6,8 +6,8 @@ from vitrine.users.models import Locale
 SUBJECTS = {
     Locale.EN: "{code} is your Vitrine code",
     Locale.FR: "{code} est votre code Vitrine",
-    Locale.DE: "{code} ist Ihr Vitrine-Code",
-    Locale.ZH: "{code} 是您的 Vitrine 验证码",
+    Locale.DE: "{code} ist dein Vitrine-Code",
+    Locale.ZH: "{code} 是你的 Vitrine 验证码",
 }
 
 TEXTS = {
@@ -22,9 +22,9 @@ TEXTS = {
         "Si vous ne l’avez pas demandé, vous pouvez ignorer cet e-mail.\n"
     ),
     Locale.DE: (
-        "Geben Sie diesen Code in Vitrine ein, um sich anzumelden:\n\n{code}\n\n"
+        "Gib diesen Code in Vitrine ein, um dich anzumelden:\n\n{code}\n\n"
         "Er gilt einmal und läuft in {minutes} Minuten ab. "
-        "Falls Sie ihn nicht angefordert haben, können Sie diese E-Mail ignorieren.\n"
+        "Falls du ihn nicht angefordert hast, kannst du diese E-Mail ignorieren.\n"
     ),
     Locale.ZH: (
         "请在 Vitrine 中输入以下验证码登录：\n\n{code}\n\n"
