@@ -2,8 +2,10 @@
 
 import math
 import random
+from collections.abc import Sequence
 from datetime import datetime, timedelta
 
+from vitrine.alerts.models import AlertRow, AlertType
 from vitrine.cabinets.devices import Device
 from vitrine.cabinets.models import CabinetRow
 from vitrine.context import AppContext
@@ -15,6 +17,8 @@ MINUTE = timedelta(minutes=1)
 MINUTES_PER_DAY = 1440
 DOOR_OPENING_PERIOD_MINUTES = 3301
 DOOR_RECOVERY_MINUTES = 25
+EXCURSION_WIDTH = timedelta(minutes=55)
+OUTAGE_DURATION = timedelta(minutes=100)
 
 
 def generate_reading(cabinet: CabinetRow, at: datetime, noise: random.Random) -> Reading:
@@ -36,7 +40,26 @@ def generate_reading(cabinet: CabinetRow, at: datetime, noise: random.Random) ->
     )
 
 
-async def fill_history(context: AppContext, cabinet: CabinetRow, start_at: datetime) -> None:
+def apply_alert(readings: list[Reading], alert: AlertRow) -> list[Reading]:
+    """Add the outage or the humidity excursion that `alert` reports."""
+    if start_at := alert.offline_since:
+        end_at = start_at + OUTAGE_DURATION
+        return [reading for reading in readings if not start_at < reading.at < end_at]
+    peak = alert.value
+    if peak is None or alert.type not in (AlertType.HUM_HIGH, AlertType.HUM_LOW):
+        return readings
+
+    def add_excursion(reading: Reading) -> Reading:
+        weight = math.exp(-(((reading.at - alert.at) / EXCURSION_WIDTH) ** 2))
+        humidity = reading.humidity + (peak - reading.humidity) * weight
+        return reading._replace(humidity=round(humidity, 2))
+
+    return [add_excursion(reading) for reading in readings]
+
+
+async def fill_history(
+    context: AppContext, cabinet: CabinetRow, start_at: datetime, alerts: Sequence[AlertRow] = ()
+) -> None:
     """Store a reading for each whole minute from `start_at` until a minute ago."""
     if cabinet.device_secret_hash is None:
         raise ApiError(409, ErrorCode.CABINET_UNPAIRED, f"cabinet {cabinet.id} has no device")
@@ -47,4 +70,6 @@ async def fill_history(context: AppContext, cabinet: CabinetRow, start_at: datet
         generate_reading(cabinet, first_at + MINUTE * index, noise)
         for index in range((now - first_at) // MINUTE)
     ]
+    for alert in alerts:
+        readings = apply_alert(readings, alert)
     await store_readings(context, Device(cabinet.device_secret_hash), readings, now)
