@@ -16,14 +16,14 @@ test('detail with history', async ({ page, t, pairCabinet }) => {
   await page.getByTestId('time-axis').waitFor();
   await capture(page, 'cabinet-detail-24h');
   await page.getByRole('radio', { name: t('cabinets:history.ranges.7d') }).click();
-  await page.getByRole('button', { name: t('cabinets:power.on.title') }).hover();
-  await page.mouse.down();
-  await page.waitForTimeout(500);
-  await capture(page, 'cabinet-detail-7d-hold');
-  await page.mouse.up();
+  await page.getByRole('switch').click();
+  await capture(page, 'cabinet-detail-7d');
   await page.getByRole('radio', { name: t('cabinets:history.ranges.30d') }).click();
   await page.getByTestId('humidity-chart').tap();
   await capture(page, 'cabinet-detail-30d-selection');
+  await page.context().setOffline(true);
+  await page.getByText(t('cabinets:connectionHelp.phoneOffline')).scrollIntoViewIfNeeded();
+  await capture(page, 'cabinet-detail-phone-offline');
 });
 
 test('detail out of range, with gaps and a long name', async ({ page, t, pairCabinet }) => {
@@ -109,6 +109,12 @@ test.describe('pairing', () => {
     await capture(page, 'pairing-no-hotspot');
     await pressButton(page, t('pairing:manualJoin.title'));
     await capture(page, 'pairing-manual-join');
+  });
+
+  test('missing network', async ({ page, t }) => {
+    await submitNetworkSteps(page, t, { setupCode: 'XXX4-0000-0000-0000' });
+    await page.getByText(t('pairing:failures.UNKNOWN')).waitFor();
+    await capture(page, 'pairing-unknown');
   });
 
   test('waiting', async ({ page, t }) => {

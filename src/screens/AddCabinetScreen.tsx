@@ -36,6 +36,7 @@ export function AddCabinetScreen({ route, navigation }: ScreenProps<'AddCabinet'
   const { t } = useTranslation(['pairing', 'common', 'cabinets']);
   const cabinet = useCabinets().data?.find(({ id }) => id === route.params?.cabinetId);
   const [formStepIndex, setFormStepIndex] = useState(0);
+  const [retryJoinMode, setRetryJoinMode] = useState<JoinMode>('automatic');
   const { control, trigger, handleSubmit, formState } = useForm<PairingFormValues>({
     resolver: zodResolver(pairingFormSchema),
     mode: 'onTouched',
@@ -72,6 +73,7 @@ export function AddCabinetScreen({ route, navigation }: ScreenProps<'AddCabinet'
 
   async function submitForm(joinMode: JoinMode): Promise<void> {
     Keyboard.dismiss();
+    setRetryJoinMode(joinMode === 'automatic' ? 'automatic' : 'manual');
     await handleSubmit((values) => startPairing(values, joinMode))();
   }
 
@@ -81,7 +83,7 @@ export function AddCabinetScreen({ route, navigation }: ScreenProps<'AddCabinet'
     else await submitForm('automatic');
   }
 
-  const retryPairing = (): Promise<void> => submitForm('automatic');
+  const retryPairing = (): Promise<void> => submitForm(retryJoinMode);
   return (
     <Screen
       title={cabinet ? t(`cabinets:${cabinet.paired ? 'changeWifi' : 'pairAgain'}`) : t('title')}

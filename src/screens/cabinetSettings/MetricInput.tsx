@@ -4,7 +4,11 @@ import { useWindowDimensions, type TextInput, type TextInputProps } from 'react-
 import styled from 'styled-components/native';
 
 import { useClimateFormat, type Metric } from '../../cabinets/climateFormat';
-import type { NumberFieldName, SettingsValues } from '../../cabinets/settingsSchema';
+import {
+  METRIC_FIELD_NAMES,
+  type NumberFieldName,
+  type SettingsValues,
+} from '../../cabinets/settingsSchema';
 import { Input } from '../../components/fields/Input';
 import { Text } from '../../components/Text';
 import type { ColorName } from '../../theme/colors';
@@ -28,7 +32,9 @@ interface Props extends Pick<TextInputProps, 'keyboardType' | 'editable'> {
 export function MetricInput(props: Props): ReactElement {
   const { control, name, metric, label, color, fontSize, ...inputProps } = props;
   const { formatInput, parseInput, unitSymbol } = useClimateFormat()[metric];
-  const { ref, value, onChange } = useController({ control, name }).field;
+  // The error for the order of the alert limits is on the lower one, and depends on both.
+  const rules = { deps: METRIC_FIELD_NAMES[metric].alertMin };
+  const { ref, value, onChange } = useController({ control, name, rules }).field;
   const inputRef = useRef<TextInput>(null);
   useImperativeHandle(ref, () => inputRef.current);
   const [typedText, setTypedText] = useState<string>();

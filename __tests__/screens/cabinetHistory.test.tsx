@@ -1,0 +1,60 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { VALUE_AXIS_WIDTH } from '../../src/screens/cabinetDetail/chartDimensions';
+import { CABINET_URL, openCabinetDetail } from '../support/cabinets';
+import { createChart } from '../support/charts';
+import { createUser } from '../support/factories';
+import { advanceTime, mockApi, pressButton, pressByRole } from '../support/renderApp';
+
+const CHART_URL = `${CABINET_URL}/readings`;
+const PLOT_WIDTH = 300;
+
+function serveCharts(changes = {}) {
+  mockApi
+    .onGet(CHART_URL)
+    .reply(({ params }) => [200, { ...createChart(params.range, [17, 19.3, 18], 60), ...changes }]);
+}
+
+async function openCharts() {
+  serveCharts();
+  await openCabinetDetail();
+  const layout = { width: VALUE_AXIS_WIDTH + PLOT_WIDTH };
+  fireEvent(await screen.findByTestId('history-charts'), 'layout', { nativeEvent: { layout } });
+  await advanceTime(10);
+}
+
+test('a chart has a summary for the selected range', async () => {
+  await openCharts();
+  await pressByRole('radio', '7d');
+  expect(screen.getByLabelText(/Humidity, last 7 days: lowest 66.*77/)).toBeOnTheScreen();
+});
+
+test('the statistics use the unit of the account', async () => {
+  mockApi.onGet('/me').reply(200, createUser({ unit: 'F' }));
+  await openCharts();
+  expect(screen.getByText('Min 62.8 · Avg 64.6 · Max 66.7')).toBeOnTheScreen();
+});
+
+test('a tap reads the nearest point, in local time', async () => {
+  await openCharts();
+  const x = VALUE_AXIS_WIDTH + PLOT_WIDTH / 3;
+  act(() => fireGestureHandler(getByGestureTestId('chart-tap'), [{ state: State.ACTIVE, x }]));
+  expect(screen.getByTestId('temperature-chart')).toHaveTextContent(/Mar 24, 2:00\sAM · 19\.3/);
+});
+
+test('a range without readings says so', async () => {
+  serveCharts({ tempC: null, humidity: null, dataPoints: [] });
+  await openCabinetDetail();
+  expect(await screen.findByText('No readings yet')).toBeOnTheScreen();
+});
+
+test('a failed request can be retried', async () => {
+  mockApi.onGet(CHART_URL).reply(500);
+  await openCabinetDetail();
+  await advanceTime(2000);
+  serveCharts();
+  await pressButton('Retry');
+  expect(screen.getByText('Min 17.1 · Avg 18.1 · Max 19.3')).toBeOnTheScreen();
+});
