@@ -111,6 +111,11 @@ test('a poll updates untouched fields and keeps edited ones', async () => {
   expect(screen.getByLabelText('Target humidity')).toHaveDisplayValue('72');
 });
 
+test('a number input has no padding that would clip its digits', async () => {
+  await openCabinetSettings();
+  expect(screen.getByLabelText('Target humidity')).toHaveStyle({ paddingLeft: 0, paddingRight: 0 });
+});
+
 test('leaving with edits asks first', async () => {
   await openCabinetSettings();
   await fillField('Name', 'Library');

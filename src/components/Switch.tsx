@@ -12,7 +12,8 @@ interface Props {
 export function Switch({ label, value, onChange, disabled }: Props): ReactElement {
   return (
     <PaperSwitch
-      aria-label={label}
+      // Unlike View, the native Switch does not translate `aria-label`.
+      accessibilityLabel={label}
       value={value}
       disabled={disabled}
       onValueChange={(nextValue) => {

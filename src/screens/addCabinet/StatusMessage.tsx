@@ -1,8 +1,13 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { CabinetIllustration } from '../../components/CabinetIllustration';
 import { Column } from '../../components/layout';
 import { Text } from '../../components/Text';
+
+/** On a short screen, the illustration shrinks to keep the content below it in view. */
+const COMPACT_SCREEN_HEIGHT = 720;
+const COMPACT_ILLUSTRATION_SIZE = 104;
 
 interface Props {
   title: string;
@@ -11,9 +16,13 @@ interface Props {
 }
 
 export function StatusMessage({ title, message, isError = false }: Props): ReactElement {
+  const isCompact = useWindowDimensions().height < COMPACT_SCREEN_HEIGHT;
   return (
     <Column $align="center" $gap="md">
-      <CabinetIllustration color={isError ? 'danger' : 'primary'} />
+      <CabinetIllustration
+        color={isError ? 'danger' : 'primary'}
+        size={isCompact ? COMPACT_ILLUSTRATION_SIZE : undefined}
+      />
       <Text
         role={isError ? 'alert' : 'heading'}
         aria-live="polite"

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
 
 import type { Cabinet } from '../../api/schema';
 import {
@@ -10,7 +11,7 @@ import {
 import { METRICS, useClimateFormat } from '../../cabinets/climateFormat';
 import { CabinetStatusLine } from '../../components/CabinetStatusLine';
 import { Icon } from '../../components/Icon';
-import { Card, Column, Row } from '../../components/layout';
+import { Card, Row } from '../../components/layout';
 import { Text } from '../../components/Text';
 
 export function ClimatePanel(props: { cabinet: Cabinet; status: ConnectionStatus }): ReactElement {
@@ -30,13 +31,12 @@ export function ClimatePanel(props: { cabinet: Cabinet; status: ConnectionStatus
           const valueText = `${t(`metrics.${metric}`)} ${formatWithUnit(current)}`;
           const liveColor = direction ? 'danger' : metric;
           return (
-            <Column
+            <MetricColumn
               key={metric}
-              $fill
               accessible
               aria-label={[valueText, breachText, targetText].filter(Boolean).join(', ')}
             >
-              <Row $align="baseline" $wrap>
+              <Row $align="baseline" $gap="xs" $wrap>
                 <Text
                   variant="numberHero"
                   color={status === 'online' ? liveColor : 'textSecondary'}
@@ -58,7 +58,7 @@ export function ClimatePanel(props: { cabinet: Cabinet; status: ConnectionStatus
                   </Text>
                 </Row>
               )}
-            </Column>
+            </MetricColumn>
           );
         })}
       </Row>
@@ -66,3 +66,8 @@ export function ClimatePanel(props: { cabinet: Cabinet; status: ConnectionStatus
     </Card>
   );
 }
+
+const MetricColumn = styled.View`
+  flex-grow: 1;
+  flex-shrink: 1;
+`;

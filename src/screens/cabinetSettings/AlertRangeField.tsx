@@ -46,7 +46,7 @@ export function AlertRangeField({ control, metric, current, isLive }: Props): Re
     <Column $gap="sm">
       <Row $gap="sm" $wrap>
         {[minName, maxName].map((name) => (
-          <Row key={name} $gap="sm">
+          <LimitRow key={name} $gap="sm" $justify="space-between">
             <Text aria-hidden variant="detail" color="textSecondary">
               {t(name === minName ? 'settings.alertBelow' : 'settings.alertAbove')}
             </Text>
@@ -61,7 +61,7 @@ export function AlertRangeField({ control, metric, current, isLive }: Props): Re
                 keyboardType={metric === 'temperature' ? SIGNED_KEYBOARD_TYPE : 'decimal-pad'}
               />
             </InputPill>
-          </Row>
+          </LimitRow>
         ))}
       </Row>
       {errorMessage !== undefined && <FieldError message={errorMessage} />}
@@ -85,6 +85,10 @@ export function AlertRangeField({ control, metric, current, isLive }: Props): Re
     </Column>
   );
 }
+
+const LimitRow = styled(Row)`
+  flex-grow: 1;
+`;
 
 const InputPill = styled.View`
   border-radius: ${radii.field}px;

@@ -75,11 +75,15 @@ export function MetricInput(props: Props): ReactElement {
   );
 }
 
+// On the phone, the `padding` shorthand does not override the per-side values of `Input`.
 const NumberInput = styled(Input)<{ $color: ColorName; $fontSize: number; $width: number }>`
   flex: 0 0 auto;
   width: ${({ $width }) => $width}px;
   min-height: ${sizes.touchTarget}px;
-  padding: 0px;
+  padding-top: 0px;
+  padding-right: 0px;
+  padding-bottom: 0px;
+  padding-left: 0px;
   text-align: right;
   font-size: ${({ $fontSize }) => $fontSize}px;
   color: ${({ theme, $color }) => theme.colors[$color]};

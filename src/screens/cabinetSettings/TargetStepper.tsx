@@ -46,7 +46,9 @@ export function TargetStepper({ control, metric, disabled }: Props): ReactElemen
   return (
     <Column $gap="xs">
       <Row $gap="xs" $wrap>
-        <Text aria-hidden>{t(`metrics.${metric}`)}</Text>
+        <LabelContainer>
+          <Text aria-hidden>{t(`metrics.${metric}`)}</Text>
+        </LabelContainer>
         <Controls $gap="xs">
           <IconButton
             icon="minus"
@@ -85,6 +87,11 @@ export function TargetStepper({ control, metric, disabled }: Props): ReactElemen
     </Column>
   );
 }
+
+/** The same for both metrics, so that their rows wrap at the same screen width. */
+const LabelContainer = styled.View`
+  min-width: 100px;
+`;
 
 const Controls = styled(Row)`
   flex-grow: 1;
