@@ -28,6 +28,7 @@ export function useRemoveCabinet(
       queryClient.setQueryData(cabinetsQuery.queryKey, (cabinets) =>
         cabinets?.filter(({ id }) => id !== cabinetId),
       );
+      queryClient.removeQueries({ queryKey: ['charts', cabinetId] });
       // The cabinet's items, reminders and alerts change too.
       void queryClient.invalidateQueries();
     },
