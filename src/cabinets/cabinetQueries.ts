@@ -26,6 +26,8 @@ export function usePolledCabinets(): UseQueryResult<Cabinet[]> {
   const isFocused = useIsFocused();
   return useQuery({
     ...cabinetsQuery,
+    // The values are live, so even a recent cache entry is refreshed when a screen opens.
+    refetchOnMount: 'always',
     refetchInterval: isFocused && CABINET_POLL_INTERVAL_MS,
   });
 }
