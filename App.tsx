@@ -12,6 +12,7 @@ import { ConfirmationDialog } from './src/components/ConfirmationDialog';
 import { SnackbarHost } from './src/components/SnackbarHost';
 import { GatewaysContext, type Gateways } from './src/gateways/gateways';
 import { AuthSwitch } from './src/navigation/AuthSwitch';
+import { runBackgroundCheck } from './src/notifications/alertCheck';
 import { AppThemeProvider } from './src/theme/AppThemeProvider';
 import { fontAssets } from './src/theme/typography';
 
@@ -24,6 +25,7 @@ interface AppOptions {
 export function createApp({ apiUrl, gateways }: AppOptions): ComponentType {
   void SplashScreen.preventAutoHideAsync();
   configureSession(apiUrl, gateways.tokenStorage);
+  gateways.push.defineBackgroundCheck((token) => runBackgroundCheck(gateways.push, token));
   subscribeToDeviceState();
   void restoreSession();
 

@@ -2,6 +2,7 @@ import type { Gateways } from '../src/gateways/gateways';
 import { createBrowserDatePickerGateway } from './fakes/browserDatePickerGateway';
 import { createBrowserFileGateway } from './fakes/browserFileGateway';
 import { createBrowserPhotoGateway } from './fakes/browserPhotoGateway';
+import { createBrowserPushGateway } from './fakes/browserPushGateway';
 import { createBrowserTokenStorageGateway } from './fakes/browserTokenStorageGateway';
 
 /** Returns stand-ins for the native modules that do not work in the browser preview. */
@@ -10,6 +11,7 @@ export function createBrowserGateways(): Omit<Gateways, 'hotspot'> {
     datePicker: createBrowserDatePickerGateway(),
     files: createBrowserFileGateway(),
     photos: createBrowserPhotoGateway(),
+    push: createBrowserPushGateway(),
     tokenStorage: createBrowserTokenStorageGateway(),
   };
 }

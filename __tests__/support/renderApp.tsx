@@ -4,10 +4,12 @@ import { act, fireEvent, render, screen, userEvent } from '@testing-library/reac
 import MockAdapter from 'axios-mock-adapter';
 
 import { createApp } from '../../App';
+import { FakePushGateway } from '../../dev/fakes/FakePushGateway';
 import { apiClient } from '../../src/api/client';
 import { setAuthState } from '../../src/auth/authStore';
 import { hideSnackbar, resolveConfirmation } from '../../src/store/feedbackStore';
 import { applyUserPreferences } from '../../src/store/preferencesStore';
+import { createCare } from './careFactories';
 import { createFakePhotoGateway } from './collectionFactories';
 import { createUser } from './factories';
 import { FakeCollectionApi } from './FakeCollectionApi';
@@ -28,6 +30,10 @@ beforeEach(async () => {
   mockApi.reset();
   mockApi.onGet('/me').reply(200, createUser());
   mockApi.onGet('/cabinets').reply(200, []);
+  mockApi.onGet('/reminders').reply(200, []);
+  mockApi.onGet('/alerts').reply(200, []);
+  mockApi.onGet('/alerts/updates').reply(200, { unreadCount: 0, alerts: [], cursor: 0 });
+  mockApi.onGet('/cabinets/cabinet-1/care').reply(200, createCare());
 });
 
 export function createTokenStorage(session = SESSION) {
@@ -43,6 +49,7 @@ export async function renderApp(gatewayOverrides = {}) {
   const gateways = {
     datePicker: { presentation: 'dialog', openDialog: jest.fn() },
     photos: createFakePhotoGateway(),
+    push: new FakePushGateway(),
     tokenStorage: createTokenStorage(),
     ...gatewayOverrides,
   };

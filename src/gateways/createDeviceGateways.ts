@@ -3,6 +3,7 @@ import { createFileGateway } from './fileGateway';
 import type { Gateways } from './gateways';
 import { createHotspotGateway } from './hotspotGateway';
 import { createPhotoGateway } from './photoGateway';
+import { createPushGateway } from './pushGateway';
 import { createTokenStorageGateway } from './tokenStorageGateway';
 
 export function createDeviceGateways(): Gateways {
@@ -11,6 +12,7 @@ export function createDeviceGateways(): Gateways {
     files: createFileGateway(),
     hotspot: createHotspotGateway(),
     photos: createPhotoGateway(),
+    push: createPushGateway(),
     tokenStorage: createTokenStorageGateway(),
   };
 }

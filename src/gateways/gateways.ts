@@ -4,6 +4,7 @@ import type { DatePickerGateway } from './datePickerGateway';
 import type { FileGateway } from './fileGateway';
 import type { HotspotGateway } from './hotspotGateway';
 import type { PhotoGateway } from './photoGateway';
+import type { PushGateway } from './pushGateway';
 import type { TokenStorageGateway } from './tokenStorageGateway';
 
 /** The phone capabilities that a test or the browser preview cannot run. */
@@ -12,6 +13,7 @@ export interface Gateways {
   files: FileGateway;
   hotspot: HotspotGateway;
   photos: PhotoGateway;
+  push: PushGateway;
   tokenStorage: TokenStorageGateway;
 }
 

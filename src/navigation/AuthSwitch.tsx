@@ -7,6 +7,7 @@ import { useTheme } from 'styled-components/native';
 import { createQueryClient } from '../api/queryClient';
 import { useAuthStore } from '../auth/authStore';
 import { restoreSession } from '../auth/session';
+import { useNotificationRegistration } from '../notifications/useNotificationRegistration';
 import { StorageErrorScreen } from '../screens/StorageErrorScreen';
 import { SyncProvider } from '../sync/SyncProvider';
 import { createNavigationTheme } from '../theme/themes';
@@ -17,6 +18,7 @@ import { SignInNavigator } from './SignInNavigator';
 export function AuthSwitch(): ReactElement {
   const authState = useAuthStore();
   const [signInQueryClient] = useState(createQueryClient);
+  useNotificationRegistration();
 
   if (authState.status === 'signedIn') {
     return (

@@ -2,6 +2,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { LevelCelebration } from '../components/levels/LevelCelebration';
+import { useNotificationEvents } from '../notifications/useNotificationEvents';
+import { useReminderNotifications } from '../notifications/useReminderNotifications';
 import { AddCabinetScreen } from '../screens/AddCabinetScreen';
 import { CabinetDetailScreen } from '../screens/CabinetDetailScreen';
 import { CabinetSettingsScreen } from '../screens/CabinetSettingsScreen';
@@ -24,6 +26,13 @@ import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
+
+/** A component of its own, so that its updates do not render the navigator again. */
+function NotificationEffects(): null {
+  useNotificationEvents();
+  useReminderNotifications();
+  return null;
+}
 
 export function RootNavigator(): ReactElement {
   useUserPreferencesSync();
@@ -50,6 +59,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Export" component={ExportScreen} />
       </Stack.Navigator>
       <LevelCelebration />
+      <NotificationEffects />
     </>
   );
 }

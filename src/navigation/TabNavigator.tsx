@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useUnreadAlertCount } from '../notifications/useUnreadAlertCount';
 import { CollectionScreen } from '../screens/CollectionScreen';
 import { HomeScreen } from '../screens/HomeScreen';
 import { MoreScreen } from '../screens/MoreScreen';
@@ -9,10 +10,18 @@ import { RemindersScreen } from '../screens/RemindersScreen';
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
 
+const MAX_BADGE_COUNT = 99;
+
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'alerts']);
+  const unreadCount = useUnreadAlertCount();
+  const badgeOptions = unreadCount > 0 && {
+    tabBarBadge: unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount,
+    tabBarAccessibilityLabel: t('alerts:tabLabel', { count: unreadCount }),
+  };
+
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Home" component={HomeScreen} options={{ title: t('tabs.home') }} />
@@ -24,7 +33,7 @@ export function TabNavigator(): ReactElement {
       <Tab.Screen
         name="Reminders"
         component={RemindersScreen}
-        options={{ title: t('tabs.reminders') }}
+        options={{ title: t('tabs.reminders'), ...badgeOptions }}
       />
       <Tab.Screen name="More" component={MoreScreen} options={{ title: t('tabs.more') }} />
     </Tab.Navigator>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { usePolledCabinets } from '../cabinets/cabinetQueries';
 import { LevelBadge } from '../components/levels/LevelBadge';
 import { QueryContent } from '../components/QueryContent';
+import { NotificationBanner } from '../components/reminders/NotificationBanner';
 import { Screen } from '../components/Screen';
 import { CardSkeleton, ListSkeleton } from '../components/Skeleton';
 import { SyncBanners } from '../components/SyncBanners';
@@ -13,6 +14,7 @@ import { useCollection } from '../sync/SyncProvider';
 import { useUser } from '../users/userQueries';
 import { CabinetSection } from './home/CabinetSection';
 import { CollectionSummary } from './home/CollectionSummary';
+import { NextReminder } from './home/NextReminder';
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation('home');
@@ -29,6 +31,7 @@ export function HomeScreen(): ReactElement {
       onRefresh={refetchActiveQueries}
     >
       <SyncBanners />
+      {Boolean(cabinetsQuery.data?.length) && <NotificationBanner showsDenial={false} />}
       <QueryContent
         query={{ ...collectionQuery, refetch: refetchActiveQueries }}
         skeleton={<CardSkeleton height={140} />}
@@ -46,6 +49,7 @@ export function HomeScreen(): ReactElement {
           )}
         </QueryContent>
       )}
+      <NextReminder />
     </Screen>
   );
 }
