@@ -29,7 +29,7 @@ const formFieldsSchema = z.object({
 
 export type ReminderFormValues = z.infer<typeof formFieldsSchema>;
 
-function isValidInterval(text: string): boolean {
+export function isValidInterval(text: string): boolean {
   const dayCount = Number(text);
   return (
     /^\d+$/.test(text.trim()) && dayCount >= INTERVAL_RANGE.min && dayCount <= INTERVAL_RANGE.max

@@ -24,6 +24,7 @@ import {
 } from '../reminders/reminderSchema';
 import type { ReminderTemplate } from '../reminders/reminderTemplates';
 import { useCabinetLabels } from '../reminders/useCabinetLabels';
+import { useSuggestedDueDate } from '../reminders/useSuggestedDueDate';
 import { requestConfirmation, showSnackbar } from '../store/feedbackStore';
 import { pickChangedFields } from '../utils/objects';
 import { ScheduleFields } from './reminderForm/ScheduleFields';
@@ -45,10 +46,12 @@ export function ReminderFormScreen({ route }: ScreenProps<'ReminderForm'>): Reac
   const saveMutation = useSaveReminder(reminder?.id);
   const deleteMutation = useDeleteReminder();
 
-  const { control, handleSubmit, setValue, formState } = useForm<ReminderFormValues>({
+  const form = useForm<ReminderFormValues>({
     resolver: zodResolver(createReminderFormSchema(initialValues)),
     defaultValues: initialValues,
   });
+  const { control, handleSubmit, setValue, formState } = form;
+  useSuggestedDueDate(form, { isEnabled: !reminder });
   const { field: cabinetField } = useController({ control, name: 'cabinetId' });
   const closeForm = useDiscardPrompt(formState.isDirty);
   const showError = (error: Error): void => showSnackbar(getErrorMessage(error));

@@ -33,8 +33,11 @@ import { useToggleReminder } from '../reminders/useToggleReminder';
 import { showSnackbar } from '../store/feedbackStore';
 import { AlertFeedFooter } from './reminders/AlertFeedFooter';
 import { AlertRow } from './reminders/AlertRow';
+import { UnreadAlertBanner } from './reminders/UnreadAlertBanner';
 
 const CLOCK_INTERVAL_MS = 30_000;
+/** After more rows than this, the feed starts below the first screen. */
+const MAX_ROW_COUNT_ABOVE_FEED = 5;
 
 export function RemindersScreen(): ReactElement {
   const { t } = useTranslation(['reminders', 'alerts']);
@@ -51,10 +54,8 @@ export function RemindersScreen(): ReactElement {
   const alerts = feedQuery.data?.pages.flat() ?? [];
   // One error message is enough when both queries have failed.
   const showsFeed = Boolean(feedQuery.data ?? remindersQuery.data) || remindersQuery.isLoading;
-  const rows = [
-    ...createReminderRows(remindersQuery.data ?? [], expandedGroups, currentTime),
-    ...(showsFeed ? createAlertRows(alerts) : []),
-  ];
+  const reminderRows = createReminderRows(remindersQuery.data ?? [], expandedGroups, currentTime);
+  const rows = showsFeed ? [...reminderRows, ...createAlertRows(alerts)] : reminderRows;
   const addAction = { label: t('add'), onPress: () => navigation.navigate('ReminderForm') };
 
   function openAlert({ id, cabinetId, read }: DeviceAlert): void {
@@ -124,6 +125,9 @@ export function RemindersScreen(): ReactElement {
           <>
             <OfflineBanner />
             <NotificationBanner showsDenial />
+            {reminderRows.length > MAX_ROW_COUNT_ABOVE_FEED && (
+              <UnreadAlertBanner alerts={alerts} onOpen={openAlert} />
+            )}
             <QueryContent
               query={{ ...remindersQuery, refetch: refetchActiveQueries }}
               skeleton={<ListSkeleton />}

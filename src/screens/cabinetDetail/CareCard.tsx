@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { Cabinet, Care, Risk, RiskLevel } from '../../api/schema';
 import { useCare } from '../../care/careQueries';
+import { Button } from '../../components/Button';
 import { IconTile } from '../../components/IconTile';
 import { Card, Column, Row } from '../../components/layout';
-import { LinkButton } from '../../components/LinkButton';
 import { ProgressBar } from '../../components/ProgressBar';
 import { QueryContent } from '../../components/QueryContent';
 import { CardSkeleton } from '../../components/Skeleton';
@@ -43,7 +43,8 @@ export function CareCard({ cabinet }: { cabinet: Cabinet }): ReactElement {
           <TimeInRange care={care} />
           <RiskRow name="mold" risk={care.mold} />
           {care.beetle && <RiskRow name="beetle" risk={care.beetle} />}
-          <LinkButton
+          <Button
+            variant="tonal"
             label={t('reminders:add')}
             onPress={() => navigation.navigate('ReminderForm', { cabinetId: cabinet.id })}
           />
