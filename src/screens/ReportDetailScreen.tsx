@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Card } from '../components/layout';
 import { OfflineBanner } from '../components/OfflineBanner';
 import { QueryContent } from '../components/QueryContent';
 import { Screen } from '../components/Screen';
-import { Card } from '../components/layout';
 import { Skeleton, SkeletonBlock } from '../components/Skeleton';
 import { useFormatters } from '../hooks/useFormatters';
 import type { ScreenProps } from '../navigation/types';

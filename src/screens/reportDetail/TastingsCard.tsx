@@ -59,7 +59,7 @@ export function TastingsCard({ report }: { report: Report }): ReactElement {
           onLayout={(event) => setPlotWidth(event.nativeEvent.layout.width)}
         >
           {plotWidth > 0 && (
-            <BarContainer>
+            <BarContainer style={{ left: barGap / 2 }}>
               <BarChart
                 data={bars.map(({ height, color }) => ({ value: height, frontColor: color }))}
                 width={plotWidth}
@@ -67,7 +67,7 @@ export function TastingsCard({ report }: { report: Report }): ReactElement {
                 maxValue={plotHeight}
                 barWidth={columnWidth - barGap}
                 spacing={barGap}
-                initialSpacing={barGap / 2}
+                initialSpacing={0}
                 endSpacing={0}
                 barBorderRadius={spacing.xs}
                 yAxisLabelWidth={0}

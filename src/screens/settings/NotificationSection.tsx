@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { User } from '../../api/schema';
+import { NotificationPermissionRow } from '../../components/NotificationPermissionRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SettingsGroup, SettingsRow } from '../../components/SettingsRow';
 import { Switch } from '../../components/Switch';
@@ -14,6 +15,7 @@ export function NotificationSection({ user }: { user: User }): ReactElement {
     <>
       <SectionHeader isMinor title={t('sections.notifications')} />
       <SettingsGroup>
+        <NotificationPermissionRow />
         <SettingsRow
           icon="email-alert-outline"
           label={t('alertEmails')}
