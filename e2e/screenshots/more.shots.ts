@@ -59,7 +59,8 @@ test('reports of a new account', async ({ page, context, account, t }) => {
   await capture(page, 'report-zero');
   await goBack(page, t);
 
-  const { promise: response, resolve: releaseResponse } = Promise.withResolvers<void>();
+  let releaseResponse;
+  const response = new Promise((resolve) => (releaseResponse = resolve));
   await page.route(`**/reports/${year}`, async (route) => {
     await response;
     await route.fulfill(SERVER_ERROR);

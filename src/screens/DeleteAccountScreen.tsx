@@ -6,6 +6,7 @@ import { Banner } from '../components/Banner';
 import { Button } from '../components/Button';
 import { Icon } from '../components/Icon';
 import { IconTile } from '../components/IconTile';
+import { Column } from '../components/layout';
 import { ListRow } from '../components/ListRow';
 import { Screen } from '../components/Screen';
 import { SectionHeader } from '../components/SectionHeader';
@@ -39,7 +40,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   }
 
   const footer = (
-    <>
+    <Column $gap="md">
       {!isOnline && (
         <Banner icon="cloud-off-outline" color="textSecondary" message={t('deletion.offline')} />
       )}
@@ -57,7 +58,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         disabled={!isOnline}
         onPress={confirmDeletion}
       />
-    </>
+    </Column>
   );
 
   return (
