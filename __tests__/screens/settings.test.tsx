@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as SystemUI from 'expo-system-ui';
 import { Appearance } from 'react-native';
 
@@ -94,8 +94,7 @@ test('a forced appearance reaches the native views', async () => {
   const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
   mockApi.onGet('/me').reply(200, createUser({ appearance: 'dark' }));
   await renderApp();
-  await screen.findByRole('tab', { name: 'More' });
-  expect(setColorScheme).toHaveBeenLastCalledWith('dark');
+  await waitFor(() => expect(setColorScheme).toHaveBeenLastCalledWith('dark'));
   expect(SystemUI.setBackgroundColorAsync).toHaveBeenLastCalledWith(darkColors.background);
 });
 
