@@ -13,6 +13,7 @@ import { formatPeriod } from '../../reports/periods';
 import { convertTotals } from '../../reports/valueTrend';
 import { getTintColor } from '../../theme/colors';
 import { spacing } from '../../theme/dimensions';
+import { joinDetails } from '../../utils/details';
 
 /** A month, or a year, which is tinted and heads its months. */
 export function ReportRow(props: { summary: ReportSummary; onPress: () => void }): ReactElement {
@@ -30,7 +31,10 @@ export function ReportRow(props: { summary: ReportSummary; onPress: () => void }
           {inProgress ? t('soFar', { period: periodName }) : periodName}
         </Text>
         <Text variant="detail" color={isYear ? 'text' : 'textSecondary'}>
-          {t('additionCount', { count: itemsAdded })} · {t('tastingCount', { count: tastings })}
+          {joinDetails(
+            t('additionCount', { count: itemsAdded }),
+            t('tastingCount', { count: tastings }),
+          )}
         </Text>
 
         <Text variant="numberSmall">
