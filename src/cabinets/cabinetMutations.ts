@@ -29,6 +29,7 @@ export function useRemoveCabinet(
         cabinets?.filter(({ id }) => id !== cabinetId),
       );
       queryClient.removeQueries({ queryKey: ['charts', cabinetId] });
+      queryClient.removeQueries({ queryKey: ['care', cabinetId] });
       // The cabinet's items, reminders and alerts change too.
       void queryClient.invalidateQueries();
     },
