@@ -15,7 +15,7 @@ export async function startPreviewServer(): Promise<{ url: string; stop: () => v
   if (!existsSync(path.join(PREVIEW_DIRECTORY, 'index.html'))) {
     throw new Error(`${PREVIEW_DIRECTORY} has no build. Run "npm run build:preview".`);
   }
-  const server = createServer(sirv(PREVIEW_DIRECTORY, { dev: true, single: true }));
+  const server = createServer(sirv(PREVIEW_DIRECTORY, { single: true, maxAge: 3600 }));
   await once(server.listen(0, LOOPBACK_HOST), 'listening');
   return {
     url: `http://${LOOPBACK_HOST}:${(server.address() as AddressInfo).port}`,

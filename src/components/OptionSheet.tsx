@@ -42,7 +42,7 @@ export function OptionSheet<Value>(props: Props<Value>): ReactElement {
   return (
     <Sheet title={title} onClose={onClose}>
       {options.length > MAX_OPTION_COUNT_WITHOUT_SEARCH && (
-        <SearchField label={t('search')} value={searchText} onChangeText={setSearchText} />
+        <SearchField label={t('search')} initialText={searchText} onSearch={setSearchText} />
       )}
       <FlatList
         role="radiogroup"

@@ -14,7 +14,14 @@ interface Brand {
   pieceCount: number;
 }
 
-export const getBrandKey = memoizeByReference((item: BrandedItem) => normalizeText(item.brand));
+const brandKeys = new Map<string, string>();
+
+/** Cached by spelling, since thousands of items share a few brands. */
+export function getBrandKey({ brand }: BrandedItem): string {
+  const key = brandKeys.get(brand) ?? normalizeText(brand);
+  brandKeys.set(brand, key);
+  return key;
+}
 
 /** Returns the named brands, the one with the most pieces first. */
 const listBrands = memoizeByReference((items: BrandedItem[]): Brand[] => {

@@ -26,13 +26,14 @@ export interface ItemListState {
 
 /** Lists the whole collection, or with `fixedCabinetId` the contents of one cabinet. */
 export function useItemList(fixedCabinetId?: string): ItemListState {
-  const allItems = useCollection().data?.items;
+  const latestItems = useCollection().data?.items;
+  // A form closes before the list behind it is sorted again. The first load is not deferred.
+  const allItems = useDeferredValue(latestItems) ?? latestItems;
   const { data: cabinets } = useCabinets();
   const currencySettings = useCurrencySettings();
   const [searchText, setSearchText] = useState('');
   const [sortOrder, setSortOrder] = useState<ItemSortOrder>('newest');
   const [selectedFilterKey, setFilterKey] = useState('all');
-  const deferredSearchText = useDeferredValue(searchText);
 
   // The selected cabinet may have been removed since.
   const filterCabinet = cabinets?.find(({ id }) => id === selectedFilterKey);
@@ -47,10 +48,7 @@ export function useItemList(fixedCabinetId?: string): ItemListState {
     };
     return sortItems(filterItems(allItems ?? [], filter), sortOrder, currencySettings);
   }, [allItems, cabinetId, filterKey, sortOrder, currencySettings]);
-  const items = useMemo(
-    () => searchItems(sortedItems, deferredSearchText),
-    [sortedItems, deferredSearchText],
-  );
+  const items = useMemo(() => searchItems(sortedItems, searchText), [sortedItems, searchText]);
 
   return {
     items,

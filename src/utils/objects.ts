@@ -15,8 +15,11 @@ export function memoizeByReference<Key extends object, Result>(
 ): (key: Key) => Result {
   const results = new WeakMap<Key, Result>();
   return (key) => {
-    const result = results.get(key) ?? calculate(key);
-    results.set(key, result);
+    let result = results.get(key);
+    if (result === undefined) {
+      result = calculate(key);
+      results.set(key, result);
+    }
     return result;
   };
 }

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { startTransition, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 
@@ -10,27 +10,35 @@ import { Input } from './Input';
 
 interface Props {
   label: string;
-  value: string;
-  onChangeText: (text: string) => void;
+  initialText: string;
+  /** Called in a transition, so that filtering a long list never delays typing. */
+  onSearch: (text: string) => void;
   trailing?: ReactNode;
 }
 
-export function SearchField({ label, value, onChangeText, trailing }: Props): ReactElement {
+export function SearchField({ label, initialText, onSearch, trailing }: Props): ReactElement {
   const { t } = useTranslation();
+  const [text, setText] = useState(initialText);
+
+  function changeText(nextText: string): void {
+    setText(nextText);
+    startTransition(() => onSearch(nextText));
+  }
+
   return (
     <Container>
       <Icon name="magnify" color="textSecondary" size={22} />
       <SearchInput
         aria-label={label}
         placeholder={label}
-        value={value}
-        onChangeText={onChangeText}
+        value={text}
+        onChangeText={changeText}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
       />
-      {value !== '' && (
-        <IconButton icon="close" size={20} label={t('clear')} onPress={() => onChangeText('')} />
+      {text !== '' && (
+        <IconButton icon="close" size={20} label={t('clear')} onPress={() => changeText('')} />
       )}
       {trailing}
     </Container>

@@ -42,8 +42,8 @@ export function ItemListControls({ list, cabinets }: Props): ReactElement {
     <>
       <SearchField
         label={t('search')}
-        value={list.searchText}
-        onChangeText={list.setSearchText}
+        initialText={list.searchText}
+        onSearch={list.setSearchText}
         trailing={
           <IconButton
             icon="sort-variant"

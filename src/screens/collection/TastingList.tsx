@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
@@ -22,7 +22,7 @@ export function TastingList({ header }: { header: ReactNode }): ReactElement {
   const [searchText, setSearchText] = useState('');
   const allTastings = collectionQuery.data?.tastings;
   const sortedTastings = useMemo(() => sortTastingsNewestFirst(allTastings ?? []), [allTastings]);
-  const tastings = searchTastings(sortedTastings, useDeferredValue(searchText));
+  const tastings = searchTastings(sortedTastings, searchText);
   const addAction = collectionQuery.data?.items.length
     ? { label: t('logTasting'), onPress: () => navigation.navigate('TastingForm') }
     : { label: t('items:addItem'), onPress: () => navigation.navigate('ItemForm') };
@@ -30,7 +30,7 @@ export function TastingList({ header }: { header: ReactNode }): ReactElement {
   const renderListHeader = (collection: Collection): ReactElement =>
     collection.tastings.length > 0 ? (
       <>
-        <SearchField label={t('items:search')} value={searchText} onChangeText={setSearchText} />
+        <SearchField label={t('items:search')} initialText={searchText} onSearch={setSearchText} />
         {tastings.length === 0 && (
           <EmptyState
             illustration={<IconTile icon="magnify" color="textSecondary" size={56} />}

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ValueAndCount } from '../../components/items/ValueAndCount';
@@ -15,7 +15,8 @@ import { BrandMixChart } from './BrandMixChart';
 export const CollectionSummary = memo(function CollectionSummary(props: {
   items: CollectionItem[];
 }): ReactElement {
-  const { items } = props;
+  // A form closes before the totals behind it are recalculated.
+  const items = useDeferredValue(props.items);
   const { t } = useTranslation('home');
   const formatters = useFormatters();
   const { pieceCount, subtotals } = calculateTotals(items);
