@@ -1,6 +1,7 @@
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import type { ComponentType, ReactElement } from 'react';
+import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -11,6 +12,7 @@ import { configureSession, restoreSession } from './src/auth/session';
 import { ConfirmationDialog } from './src/components/ConfirmationDialog';
 import { SnackbarHost } from './src/components/SnackbarHost';
 import { GatewaysContext, type Gateways } from './src/gateways/gateways';
+import { i18n } from './src/i18n';
 import { AuthSwitch } from './src/navigation/AuthSwitch';
 import { runBackgroundCheck } from './src/notifications/alertCheck';
 import { AppThemeProvider } from './src/theme/AppThemeProvider';
@@ -39,11 +41,13 @@ export function createApp({ apiUrl, gateways }: AppOptions): ComponentType {
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>
             <GatewaysContext value={gateways}>
-              <AppThemeProvider>
-                <AuthSwitch />
-                <SnackbarHost />
-                <ConfirmationDialog />
-              </AppThemeProvider>
+              <I18nextProvider i18n={i18n}>
+                <AppThemeProvider>
+                  <AuthSwitch />
+                  <SnackbarHost />
+                  <ConfirmationDialog />
+                </AppThemeProvider>
+              </I18nextProvider>
             </GatewaysContext>
           </KeyboardProvider>
         </SafeAreaProvider>

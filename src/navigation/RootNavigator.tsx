@@ -34,29 +34,30 @@ function NotificationEffects(): null {
   return null;
 }
 
+/** `getComponent` defers each screen's module until the screen is first opened. */
 export function RootNavigator(): ReactElement {
   useUserPreferencesSync();
   return (
     <>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="AddCabinet" component={AddCabinetScreen} />
-        <Stack.Screen name="CabinetDetail" component={CabinetDetailScreen} />
-        <Stack.Screen name="CabinetSettings" component={CabinetSettingsScreen} />
-        <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
-        <Stack.Screen name="ItemForm" component={ItemFormScreen} />
-        <Stack.Screen name="Level" component={LevelScreen} />
-        <Stack.Screen name="RejectedEdits" component={RejectedEditsScreen} />
-        <Stack.Screen name="TastingForm" component={TastingFormScreen} />
-        <Stack.Screen name="ReminderForm" component={ReminderFormScreen} />
-        <Stack.Screen name="Reports" component={ReportsScreen} />
-        <Stack.Screen name="ReportDetail" component={ReportDetailScreen} />
-        <Stack.Screen name="Shop" component={ShopScreen} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Screen name="ExchangeRates" component={ExchangeRatesScreen} />
-        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-        <Stack.Screen name="Import" component={ImportScreen} />
-        <Stack.Screen name="Export" component={ExportScreen} />
+        <Stack.Screen name="AddCabinet" getComponent={() => AddCabinetScreen} />
+        <Stack.Screen name="CabinetDetail" getComponent={() => CabinetDetailScreen} />
+        <Stack.Screen name="CabinetSettings" getComponent={() => CabinetSettingsScreen} />
+        <Stack.Screen name="ItemDetail" getComponent={() => ItemDetailScreen} />
+        <Stack.Screen name="ItemForm" getComponent={() => ItemFormScreen} />
+        <Stack.Screen name="Level" getComponent={() => LevelScreen} />
+        <Stack.Screen name="RejectedEdits" getComponent={() => RejectedEditsScreen} />
+        <Stack.Screen name="TastingForm" getComponent={() => TastingFormScreen} />
+        <Stack.Screen name="ReminderForm" getComponent={() => ReminderFormScreen} />
+        <Stack.Screen name="Reports" getComponent={() => ReportsScreen} />
+        <Stack.Screen name="ReportDetail" getComponent={() => ReportDetailScreen} />
+        <Stack.Screen name="Shop" getComponent={() => ShopScreen} />
+        <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+        <Stack.Screen name="ExchangeRates" getComponent={() => ExchangeRatesScreen} />
+        <Stack.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
+        <Stack.Screen name="Import" getComponent={() => ImportScreen} />
+        <Stack.Screen name="Export" getComponent={() => ExportScreen} />
       </Stack.Navigator>
       <LevelCelebration />
       <NotificationEffects />

@@ -24,18 +24,18 @@ export function TabNavigator(): ReactElement {
 
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-      <Tab.Screen name="Home" component={HomeScreen} options={{ title: t('tabs.home') }} />
+      <Tab.Screen name="Home" getComponent={() => HomeScreen} options={{ title: t('tabs.home') }} />
       <Tab.Screen
         name="Collection"
-        component={CollectionScreen}
+        getComponent={() => CollectionScreen}
         options={{ title: t('tabs.collection') }}
       />
       <Tab.Screen
         name="Reminders"
-        component={RemindersScreen}
+        getComponent={() => RemindersScreen}
         options={{ title: t('tabs.reminders'), ...badgeOptions }}
       />
-      <Tab.Screen name="More" component={MoreScreen} options={{ title: t('tabs.more') }} />
+      <Tab.Screen name="More" getComponent={() => MoreScreen} options={{ title: t('tabs.more') }} />
     </Tab.Navigator>
   );
 }
