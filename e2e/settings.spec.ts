@@ -46,7 +46,7 @@ test('settings follow the account to a second phone', async ({
   for (const value of ['Dunkel', '°F', 'CHF', 'Los Angeles']) {
     await expect(secondPage.getByText(value, { exact: true })).toBeVisible();
   }
-  await expect(secondPage.getByRole('switch', { name: 'Warnungen per E-Mail' })).not.toBeChecked();
+  await expect(secondPage.getByRole('switch', { name: 'Warn-E-Mails' })).not.toBeChecked();
   await secondContext.close();
 });
 
