@@ -13,7 +13,10 @@ from vitrine.commands.router import router as commands_router
 from vitrine.commands.service import delete_old_commands
 from vitrine.context import Hooks
 from vitrine.errors import ErrorCode
+from vitrine.exports.router import router as exports_router
 from vitrine.health.router import router as health_router
+from vitrine.imports.router import router as imports_router
+from vitrine.imports.tables import MAX_FILE_BYTES
 from vitrine.items.router import router as items_router
 from vitrine.items.service import count_item_points
 from vitrine.media.images import MAX_PHOTO_BYTES
@@ -44,6 +47,8 @@ ROUTERS = [
     reminders_router,
     care_router,
     reports_router,
+    imports_router,
+    exports_router,
     pairing_router,
     auth_router,
     users_router,
@@ -68,7 +73,13 @@ HOOKS = Hooks(
     on_reading_out_of_range=[raise_threshold_alerts],
 )
 
+IMPORT_BODY_LIMIT = BodyLimit(
+    MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES, ErrorCode.IMPORT_FILE_TOO_LARGE
+)
+
 # Paths whose body limit differs from `body_limit.DEFAULT_BODY_LIMIT`.
 BODY_LIMITS_BY_PATH = {
     "/media": BodyLimit(MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES, ErrorCode.PHOTO_TOO_LARGE),
+    "/imports": IMPORT_BODY_LIMIT,
+    "/imports/preview": IMPORT_BODY_LIMIT,
 }
