@@ -80,6 +80,20 @@ def test_single_column_is_not_split_at_spaces():
     assert get_values(parse_file("Name\nSiglo VI\nSerie V\n"), "name") == ["Siglo VI", "Serie V"]
 
 
+def test_delimiters_in_long_notes_do_not_decide_the_dialect():
+    notes = "cedar;leather;pepper\n" * 230
+
+    preview = parse_file("Name,Notes\n" + f'Opus,"{notes}"\n' * 3)
+
+    assert get_values(preview, "notes") == [notes.strip()] * 3
+
+
+def test_workbook_carriage_return_is_unescaped():
+    content = encode_workbook(Stock=[["Name", "Notes"], ["Opus", "Cedar_x000D_\nLeather"]])
+
+    assert get_values(parse_file(content), "notes") == ["Cedar\r\nLeather"]
+
+
 def test_file_without_header_keeps_its_first_row():
     preview = parse_file("Siglo VI,Wine,3\nOpus,Wine,4\n", columns=["name", None, "quantity"])
 

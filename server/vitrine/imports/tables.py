@@ -32,6 +32,7 @@ ZIP_SIGNATURE = b"PK\x03\x04"
 ENCODINGS = ["utf-8", "utf-8-sig", "utf-16", "utf-16-le", "cp1252", "gb18030"]
 DELIMITERS = [",", ";", "\t", "|"]
 DIALECT_SAMPLE_LENGTH = 8192
+QUOTED_TEXT = re.compile(r'(?<!\w)"[^"]*("|\Z)')
 # The literal text of an Excel number format: [$€-407], "CHF" or a bare symbol.
 FORMAT_LITERAL = re.compile(r'\[\$([^\]-]*)[^\]]*\]|"([^"]*)"|([$€£¥￥])')
 
@@ -110,7 +111,9 @@ def _decode_text(content: bytes) -> str:
 
 def _read_text(content: bytes) -> Table:
     text = _decode_text(content)
-    dialect = Detector().detect(text[:DIALECT_SAMPLE_LENGTH], delimiters=DELIMITERS)
+    # The lines of a long quoted note would otherwise outweigh the few rows of the sample.
+    sample = QUOTED_TEXT.sub("x", text[:DIALECT_SAMPLE_LENGTH])
+    dialect = Detector().detect(sample, delimiters=DELIMITERS)
     if dialect is None:
         raise UnreadableFileError(f"its delimiter is not one of {DELIMITERS}")
     # A file with one column has no delimiter, and the text contains no NUL.
@@ -161,7 +164,8 @@ def _convert_cell(cell: Any) -> str:
     if isinstance(value, date):
         return value.isoformat()[:10]
     if type(value) not in (int, float):
-        return "" if value is None else str(value)
+        # openpyxl leaves a carriage return in its XML escape.
+        return "" if value is None else str(value).replace("_x000D_", "\r")
     # Excel shows 15 significant digits. Further ones are artifacts of binary floats.
     number = NumberCell(f"{Decimal(f'{value:.15g}'):f}")
     number.label = _extract_format_label(cell.number_format)
