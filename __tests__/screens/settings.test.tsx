@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as SystemUI from 'expo-system-ui';
-import { Appearance } from 'react-native';
+import { Appearance, Switch } from 'react-native';
 
 import { usePreferencesStore } from '../../src/store/preferencesStore';
 import { darkColors } from '../../src/theme/colors';
@@ -84,7 +84,7 @@ describe('a setting', () => {
     }
     expect(getRequestBodies('patch', '/me')).toEqual([{ alertEmailsEnabled: false }]);
     await advanceTime(RESPONSE_DELAY_MS);
-    expect(screen.getByLabelText('Alert e-mails').props.value).toBe(true);
+    expect(screen.UNSAFE_getByType(Switch).props.value).toBe(true);
     await advanceTime(RESPONSE_DELAY_MS);
     expect(getRequestBodies('patch', '/me')).toHaveLength(2);
   });
