@@ -168,8 +168,8 @@ class CellParser:
         numbers = dict.fromkeys(split_label(cell)[0] for cell in dict.fromkeys(cells))
         interpretations = {number: interpret_number(number) for number in numbers}
         answer = self._answers.get(field)
-        # Other programs' exports and Vitrine's own do not group digits.
-        if answer is None and self._layout.source is not ImportSource.SPREADSHEET:
+        # Vitrine's export does not group digits, so its KWD 1.200 needs no question.
+        if answer is None and self._layout.source is ImportSource.VITRINE:
             has_semicolons = self._layout.table.delimiter == ";"
             if not any(("." if has_semicolons else ",") in number for number in numbers):
                 answer = DECIMAL_COMMA if has_semicolons else DECIMAL_POINT
