@@ -1,4 +1,5 @@
-import { openCabinetDetail, openCabinetSettings, pressButton } from './support/cabinetPages';
+import { openCabinetDetail, openCabinetSettings } from './support/cabinetPages';
+import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 test('acceptance check 5: a new target is Pending, then Synced', async ({

@@ -1,6 +1,6 @@
 import { createAlert } from '../__tests__/support/careFactories';
 import type { DeviceAlert, User } from '../src/api/schema';
-import { pressButton } from './support/cabinetPages';
+import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 const HUMID_READING = { tempC: 18, humidity: 85 };

@@ -1,7 +1,8 @@
 import moment from 'moment';
 
 import type { Item } from '../src/api/schema';
-import { addItem, choosePhoto, pickDate, pressButton } from './support/collection';
+import { addItem, choosePhoto } from './support/collection';
+import { pickDate, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 test('acceptance check 1: an empty account shows the prompts and zeros', async ({

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
-import { addItem, pressButton } from './support/collection';
+import { addItem } from './support/collection';
+import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { chooseFile, openDataScreen } from './support/importPages';
 

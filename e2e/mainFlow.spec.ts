@@ -6,23 +6,22 @@ test('sign up, pair a cabinet, see its climate and switch its light on', async (
   unpairedCabinet,
 }) => {
   const email = createEmail();
-  const pressButton = (name: string) => page.getByRole('button', { name, exact: true }).click();
 
   await page.goto('/');
   await page.getByLabel('E-mail address').fill(email);
-  await pressButton('Send me a code');
+  await pressButton(page, 'Send me a code');
   await page.getByLabel('Sign-in code').fill(await backend.readMailedCode(email));
 
-  await pressButton('Add your first cabinet');
+  await pressButton(page, 'Add your first cabinet');
   await page.getByRole('radio', { name: 'Wine' }).click();
-  await pressButton('Continue');
+  await pressButton(page, 'Continue');
   await page.getByLabel('Name', { exact: true }).fill('Cellar');
-  await pressButton('Continue');
+  await pressButton(page, 'Continue');
   await page.getByLabel('Setup code', { exact: true }).fill(unpairedCabinet.setupCode);
-  await pressButton('Continue');
+  await pressButton(page, 'Continue');
   await page.getByLabel('Wi-Fi name').fill('Maple House');
   await page.getByLabel('Wi-Fi password').fill('correct-password');
-  await pressButton('Continue');
+  await pressButton(page, 'Continue');
   // The account takes its unit from the en-US browser.
   await expect(page.getByTestId('climate-panel')).toContainText('Target 55.4 °F');
 

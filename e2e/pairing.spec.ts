@@ -1,9 +1,5 @@
-import {
-  openCabinetSettings,
-  openSetupCodeStep,
-  pressButton,
-  submitNetworkSteps,
-} from './support/cabinetPages';
+import { openCabinetSettings, openSetupCodeStep, submitNetworkSteps } from './support/cabinetPages';
+import { pressButton } from './support/controls';
 import { createAccount, expect, test } from './support/fixtures';
 import { PairedCabinet } from './support/simulatedCabinet';
 

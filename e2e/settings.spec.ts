@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { addItem, pressButton } from './support/collection';
+import { addItem } from './support/collection';
+import { pressButton, pressRow } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { chooseSetting, openMoreLink, pressRow, signIn } from './support/morePages';
+import { chooseSetting, openMoreLink, signIn } from './support/morePages';
 
 function listUserKeys(page: Page, userId: string): Promise<string[]> {
   return page.evaluate(

@@ -4,10 +4,10 @@ import {
   openCabinetDetail,
   openCabinetSettings,
   openSetupCodeStep,
-  pressButton,
   submitNetworkSteps,
 } from '../support/cabinetPages';
-import { capture } from '../support/capture';
+import { captureScreenshot } from '../support/captureScreenshot';
+import { pressButton } from '../support/controls';
 import { test } from '../support/fixtures';
 
 const CHART_URL = '**/readings?*';
@@ -21,16 +21,16 @@ test('detail with history', async ({ page, t, pairCabinet }) => {
   await (await pairCabinet()).addHistory(30);
   await openCabinetDetail(page);
   await page.getByTestId('time-axis').waitFor();
-  await capture(page, 'cabinet-detail-24h');
+  await captureScreenshot(page, 'cabinet-detail-24h');
   await page.getByRole('radio', { name: t('cabinets:history.ranges.7d') }).click();
   await page.getByRole('switch').click();
-  await capture(page, 'cabinet-detail-7d');
+  await captureScreenshot(page, 'cabinet-detail-7d');
   await page.getByRole('radio', { name: t('cabinets:history.ranges.30d') }).click();
   await page.getByTestId('humidity-chart').tap();
-  await capture(page, 'cabinet-detail-30d-selection');
+  await captureScreenshot(page, 'cabinet-detail-30d-selection');
   await page.context().setOffline(true);
   await page.getByText(t('cabinets:connectionHelp.phoneOffline')).scrollIntoViewIfNeeded();
-  await capture(page, 'cabinet-detail-phone-offline');
+  await captureScreenshot(page, 'cabinet-detail-phone-offline');
 });
 
 test('detail out of range, with gaps and a long name', async ({ page, t, pairCabinet }) => {
@@ -48,7 +48,7 @@ test('detail out of range, with gaps and a long name', async ({ page, t, pairCab
   await openCabinetDetail(page);
   await page.getByRole('radio', { name: t('cabinets:history.ranges.7d') }).click();
   await page.getByTestId('time-axis').waitFor();
-  await capture(page, 'cabinet-detail-breach');
+  await captureScreenshot(page, 'cabinet-detail-breach');
   await page.unrouteAll({ behavior: 'ignoreErrors' });
 });
 
@@ -56,7 +56,7 @@ test('detail while the history loads', async ({ page, pairCabinet }) => {
   await pairCabinet();
   await page.route(CHART_URL, () => {});
   await openCabinetDetail(page);
-  await capture(page, 'cabinet-detail-loading');
+  await captureScreenshot(page, 'cabinet-detail-loading');
 });
 
 test('offline cabinet without history', async ({ page, t, pairCabinet }) => {
@@ -66,9 +66,9 @@ test('offline cabinet without history', async ({ page, t, pairCabinet }) => {
   await replaceResponse(page, CHART_URL, { dataPoints: [], tempC: null, humidity: null });
   await openCabinetDetail(page);
   await page.getByText(t('cabinets:history.emptyTitle')).waitFor();
-  await capture(page, 'cabinet-detail-offline-empty');
+  await captureScreenshot(page, 'cabinet-detail-offline-empty');
   await pressButton(page, t('cabinets:settings.title'));
-  await capture(page, 'cabinet-settings-offline');
+  await captureScreenshot(page, 'cabinet-settings-offline');
 });
 
 test('unpaired cabinet with a history error', async ({ page, t, pairCabinet }) => {
@@ -77,7 +77,7 @@ test('unpaired cabinet with a history error', async ({ page, t, pairCabinet }) =
   await page.route(CHART_URL, (route) => route.abort());
   await openCabinetDetail(page);
   await page.getByText(t('errors:network')).waitFor();
-  await capture(page, 'cabinet-detail-unpaired-error');
+  await captureScreenshot(page, 'cabinet-detail-unpaired-error');
 });
 
 test('settings', async ({ page, t, pairCabinet }) => {
@@ -87,44 +87,44 @@ test('settings', async ({ page, t, pairCabinet }) => {
     page.getByLabel(t(`cabinets:settings.fields.${name}`), { exact: true });
   await findField('targetHumidity').fill('70');
   await pressButton(page, t('common:save'));
-  await capture(page, 'cabinet-settings-pending');
+  await captureScreenshot(page, 'cabinet-settings-pending');
   await findField('targetTempC').fill('31');
   await findField('humAlertMin').fill('80');
   await pressButton(page, t('common:save'));
-  await capture(page, 'cabinet-settings-invalid');
+  await captureScreenshot(page, 'cabinet-settings-invalid');
   await pressButton(page, t('cabinets:removal.action'));
-  await capture(page, 'cabinet-settings-removal');
+  await captureScreenshot(page, 'cabinet-settings-removal');
 });
 
 test.describe('pairing', () => {
   test.beforeEach(async ({ page, t, account: _account }) => openSetupCodeStep(page, t));
 
   test('rejected password', async ({ page, t }) => {
-    await capture(page, 'pairing-setup-code');
+    await captureScreenshot(page, 'pairing-setup-code');
     await submitNetworkSteps(page, t, { setupCode: 'XXX2-0000-0000-0000' });
     await page.getByText(t('pairing:failures.WIFI_AUTH')).waitFor();
-    await capture(page, 'pairing-wifi-auth');
+    await captureScreenshot(page, 'pairing-wifi-auth');
     await pressButton(page, t('common:back'));
-    await capture(page, 'pairing-wifi');
+    await captureScreenshot(page, 'pairing-wifi');
   });
 
   test('missing hotspot', async ({ page, t }) => {
     await submitNetworkSteps(page, t, { setupCode: 'XXX1-Q9XD-4TBH-W3NR' });
     await page.getByText(t('pairing:failures.NO_HOTSPOT')).waitFor();
-    await capture(page, 'pairing-no-hotspot');
+    await captureScreenshot(page, 'pairing-no-hotspot');
     await pressButton(page, t('pairing:manualJoin.title'));
-    await capture(page, 'pairing-manual-join');
+    await captureScreenshot(page, 'pairing-manual-join');
   });
 
   test('missing network', async ({ page, t }) => {
     await submitNetworkSteps(page, t, { setupCode: 'XXX4-0000-0000-0000' });
     await page.getByText(t('pairing:failures.UNKNOWN')).waitFor();
-    await capture(page, 'pairing-unknown');
+    await captureScreenshot(page, 'pairing-unknown');
   });
 
   test('waiting', async ({ page, t }) => {
     await submitNetworkSteps(page, t, { setupCode: 'XXX3-0000-0000-0000' });
     await page.waitForTimeout(3000);
-    await capture(page, 'pairing-waiting');
+    await captureScreenshot(page, 'pairing-waiting');
   });
 });

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { openCabinetDetail, pressButton } from '../support/cabinetPages';
-import { capture } from '../support/capture';
+import { openCabinetDetail } from '../support/cabinetPages';
+import { captureScreenshot } from '../support/captureScreenshot';
+import { pressButton } from '../support/controls';
 import { test } from '../support/fixtures';
 
 const LIST_URLS = /\/(reminders|alerts\?.*)$/;
@@ -19,31 +20,31 @@ test('full list', async ({ page, context, account, t }) => {
   await account.api.post(`/dev/users/${account.user.id}/seed`);
   await openReminders(page, 'denied');
   await page.getByText(t('reminders:groups.today'), { exact: true }).waitFor();
-  await capture(page, 'care-reminders-denied');
+  await captureScreenshot(page, 'care-reminders-denied');
   await page.getByText(t('reminders:groups.today'), { exact: true }).hover();
   await page.mouse.wheel(0, 1200);
   await page.getByTestId('alert-row').first().waitFor();
-  await capture(page, 'care-reminders-alerts');
+  await captureScreenshot(page, 'care-reminders-alerts');
   await openReminders(page);
   await page.getByText(t('reminders:groups.today'), { exact: true }).waitFor();
   await context.setOffline(true);
   await page.getByRole('checkbox', { name: /corks/ }).last().click();
   await page.getByText(t('common:offlineBanner')).last().scrollIntoViewIfNeeded();
-  await capture(page, 'care-reminders-offline');
+  await captureScreenshot(page, 'care-reminders-offline');
 });
 
 test('loading, error and empty', async ({ page, account: _account, t }) => {
   await page.route(LIST_URLS, () => {});
   await openReminders(page);
-  await capture(page, 'care-reminders-loading');
+  await captureScreenshot(page, 'care-reminders-loading');
   await page.route(LIST_URLS, (route) => route.abort());
   await openReminders(page);
   await page.getByRole('button', { name: t('common:retry') }).waitFor();
-  await capture(page, 'care-reminders-error');
+  await captureScreenshot(page, 'care-reminders-error');
   await page.unrouteAll({ behavior: 'ignoreErrors' });
   await openReminders(page, 'undetermined');
   await page.getByText(t('alerts:empty.title'), { exact: true }).waitFor();
-  await capture(page, 'care-reminders-empty');
+  await captureScreenshot(page, 'care-reminders-empty');
 });
 
 test('home and form, with long text', async ({ page, pairCabinet, t }) => {
@@ -52,14 +53,14 @@ test('home and form, with long text', async ({ page, pairCabinet, t }) => {
   await pressButton(page, t('reminders:add'));
   await page.getByLabel(t('reminders:form.interval')).fill('0');
   await pressButton(page, t('common:save'));
-  await capture(page, 'care-form-errors');
+  await captureScreenshot(page, 'care-form-errors');
   await page.goto('/');
   await page.getByTestId('reminder-row').scrollIntoViewIfNeeded();
   await page.evaluate(() => vitrinePush.emitAlert());
-  await capture(page, 'care-home-alert');
+  await captureScreenshot(page, 'care-home-alert');
   await page.reload();
   await page.getByTestId('reminder-row').click();
-  await capture(page, 'care-form-edit');
+  await captureScreenshot(page, 'care-form-edit');
 });
 
 test('care card', async ({ page, pairCabinet }) => {
@@ -73,7 +74,7 @@ test('care card', async ({ page, pairCabinet }) => {
     await openCabinetDetail(page);
     await page.getByTestId('time-axis').waitFor();
     await page.getByTestId('care-card').scrollIntoViewIfNeeded();
-    await capture(page, name);
+    await captureScreenshot(page, name);
   };
   await page.goto('/');
   await captureCard('care-card-new');

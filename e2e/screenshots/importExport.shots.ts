@@ -1,5 +1,5 @@
-import { capture } from '../support/capture';
-import { pressButton } from '../support/collection';
+import { captureScreenshot } from '../support/captureScreenshot';
+import { pressButton } from '../support/controls';
 import { test } from '../support/fixtures';
 import { chooseFile, openDataScreen } from '../support/importPages';
 
@@ -16,28 +16,28 @@ test('import', async ({ page, pairCabinet, t }) => {
   await pairCabinet({ name: 'Study humidor' });
   await page.goto('/');
   await openDataScreen(page, t, 'importAction');
-  await capture(page, 'import-pick');
+  await captureScreenshot(page, 'import-pick');
   await chooseFile(page, t('imports:pick'), 'photo.png', Buffer.alloc(64));
   await page.getByText(t('errors:codes.IMPORT_FILE_UNREADABLE')).waitFor();
-  await capture(page, 'import-unreadable');
+  await captureScreenshot(page, 'import-unreadable');
 
   await chooseFile(page, t('imports:pickAnother'), 'humidor.csv', SMALL_FILE);
   await page.getByText(t('imports:answerFirst')).waitFor();
-  await capture(page, 'import-question');
+  await captureScreenshot(page, 'import-question');
   await page.getByRole('radio').first().click();
   await page.getByText(t('imports:answerFirst')).waitFor({ state: 'hidden' });
   await page.getByTestId('item-row').last().scrollIntoViewIfNeeded();
-  await capture(page, 'import-rows');
+  await captureScreenshot(page, 'import-rows');
   await page.getByRole('button', { name: t('imports:fields.vintage') }).click();
-  await capture(page, 'import-column');
+  await captureScreenshot(page, 'import-column');
   await pressButton(page, t('common:close'));
   await page.getByRole('button', { name: `${t('items:fields.unitPrice')}, ` }).click();
-  await capture(page, 'import-default-price');
+  await captureScreenshot(page, 'import-default-price');
   await pressButton(page, t('common:close'));
-  await capture(page, 'import-defaults');
+  await captureScreenshot(page, 'import-defaults');
   await pressButton(page, t('imports:confirm', { count: 3 }));
   await page.getByText(t('imports:done.message')).waitFor();
-  await capture(page, 'import-done');
+  await captureScreenshot(page, 'import-done');
 });
 
 test('import of a large file', async ({ page, account: _account, t }) => {
@@ -45,13 +45,13 @@ test('import of a large file', async ({ page, account: _account, t }) => {
   await openDataScreen(page, t, 'importAction');
   await chooseFile(page, t('imports:pick'), LONG_NAME, LARGE_FILE);
   await page.getByTestId('import-value').waitFor();
-  await capture(page, 'import-large');
+  await captureScreenshot(page, 'import-large');
   await pressButton(page, t('imports:showAll', { total: 4000 }));
-  await capture(page, 'import-large-problems');
+  await captureScreenshot(page, 'import-large-problems');
   await pressButton(page, t('common:close'));
   await page.route('**/imports', () => {});
   await pressButton(page, t('imports:confirm', { count: 4000 }));
-  await capture(page, 'import-progress');
+  await captureScreenshot(page, 'import-progress');
 });
 
 test('export', async ({ page, context, pairCabinet, t }) => {
@@ -59,16 +59,16 @@ test('export', async ({ page, context, pairCabinet, t }) => {
   await page.goto('/');
   await openDataScreen(page, t, 'exportAction');
   await page.getByText(t('exports:readings.hint')).waitFor();
-  await capture(page, 'export');
+  await captureScreenshot(page, 'export');
   await page.route('**/exports/items', (route) => route.abort());
   await page.route('**/exports/account', () => {});
   await page.getByRole('button', { name: t('exports:items.hint') }).click();
   await page.getByText(t('exports:failed')).waitFor();
-  await capture(page, 'export-failed');
+  await captureScreenshot(page, 'export-failed');
   await page.getByRole('button', { name: t('exports:account.hint') }).click();
-  await capture(page, 'export-progress');
+  await captureScreenshot(page, 'export-progress');
   await pressButton(page, t('common:cancel'));
   await context.setOffline(true);
   await page.getByText(t('exports:offline')).waitFor();
-  await capture(page, 'export-offline');
+  await captureScreenshot(page, 'export-offline');
 });

@@ -1,10 +1,11 @@
 import type { Page } from '@playwright/test';
 
 import type { ReportSummary } from '../../src/api/schema';
-import { capture } from '../support/capture';
-import { addItem, pressButton } from '../support/collection';
+import { captureScreenshot } from '../support/captureScreenshot';
+import { addItem } from '../support/collection';
+import { pressButton, pressRow } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { chooseSetting, openMoreLink, pressRow } from '../support/morePages';
+import { chooseSetting, openMoreLink } from '../support/morePages';
 import type { Translate } from '../support/translation';
 
 const SERVER_ERROR = {
@@ -31,23 +32,23 @@ test('reports of a large collection', async ({ page, backend, account, t }) => {
   await page.goto('/');
   await page.getByRole('tab', { name: t('common:tabs.more') }).click();
   await page.getByTestId('account-card').waitFor();
-  await capture(page, 'more');
+  await captureScreenshot(page, 'more');
   await openMoreLink(page, t, 'Reports');
   await page.getByTestId(`report-${findPeriod('year', true)}`).waitFor();
-  await capture(page, 'reports');
+  await captureScreenshot(page, 'reports');
   await openReport(page, findPeriod('month', true));
-  await capture(page, 'report-month-so-far');
+  await captureScreenshot(page, 'report-month-so-far');
   await goBack(page, t);
   await openReport(page, findPeriod('year', true));
-  await capture(page, 'report-year-so-far');
+  await captureScreenshot(page, 'report-year-so-far');
   await goBack(page, t);
   await openReport(page, findPeriod('year', false));
-  await capture(page, 'report-year');
+  await captureScreenshot(page, 'report-year');
   await page.getByTestId('tasting-row').first().scrollIntoViewIfNeeded();
-  await capture(page, 'report-year-lists');
+  await captureScreenshot(page, 'report-year-lists');
   await goBack(page, t);
   await openReport(page, findPeriod('month', false));
-  await capture(page, 'report-month');
+  await captureScreenshot(page, 'report-month');
 });
 
 test('reports of a new account', async ({ page, context, account, t }) => {
@@ -56,7 +57,7 @@ test('reports of a new account', async ({ page, context, account, t }) => {
   await page.goto('/');
   await openMoreLink(page, t, 'Reports');
   await openReport(page, month);
-  await capture(page, 'report-zero');
+  await captureScreenshot(page, 'report-zero');
   await goBack(page, t);
 
   let releaseResponse;
@@ -66,13 +67,13 @@ test('reports of a new account', async ({ page, context, account, t }) => {
     await route.fulfill(SERVER_ERROR);
   });
   await page.getByTestId(`report-${year}`).click();
-  await capture(page, 'report-loading');
+  await captureScreenshot(page, 'report-loading');
   releaseResponse();
   await expect(page.getByText(t('errors:codes.INTERNAL_ERROR'))).toBeVisible();
-  await capture(page, 'report-error');
+  await captureScreenshot(page, 'report-error');
   await goBack(page, t);
   await context.setOffline(true);
-  await capture(page, 'reports-offline');
+  await captureScreenshot(page, 'reports-offline');
 });
 
 test('settings', async ({ page, context, account, t }) => {
@@ -80,12 +81,12 @@ test('settings', async ({ page, context, account, t }) => {
   await addItem(account, { currency: 'JPY', quantity: 9999, unitPrice: '1000000' });
   await page.goto('/');
   await openMoreLink(page, t, 'Shop');
-  await capture(page, 'shop');
+  await captureScreenshot(page, 'shop');
   await goBack(page, t);
   await openMoreLink(page, t, 'Settings');
-  await capture(page, 'settings');
+  await captureScreenshot(page, 'settings');
   await pressRow(page, t('settings:timeZone'));
-  await capture(page, 'settings-time-zone');
+  await captureScreenshot(page, 'settings-time-zone');
   await pressButton(page, t('common:close'));
 
   await chooseSetting(page, t('settings:displayCurrency'), 'USD');
@@ -95,22 +96,22 @@ test('settings', async ({ page, context, account, t }) => {
   await getRateField('EUR').fill('1.08');
   await getRateField('JPY').fill('0');
   await pressButton(page, t('common:save'));
-  await capture(page, 'settings-rates');
+  await captureScreenshot(page, 'settings-rates');
   await getRateField('JPY').fill('');
   await pressButton(page, t('common:save'));
   await page.getByText(/^Vitrine \d/).scrollIntoViewIfNeeded();
-  await capture(page, 'settings-end');
+  await captureScreenshot(page, 'settings-end');
 
   await pressRow(page, t('settings:deletion.title'));
-  await capture(page, 'settings-delete');
+  await captureScreenshot(page, 'settings-delete');
   await page.route('**/me', (route) => route.fulfill(SERVER_ERROR));
   await pressButton(page, t('settings:deletion.action'));
-  await capture(page, 'settings-delete-confirmation');
+  await captureScreenshot(page, 'settings-delete-confirmation');
   await pressButton(page, t('settings:deletion.confirm'));
   await expect(page.getByText(t('errors:codes.INTERNAL_ERROR'))).toBeVisible();
-  await capture(page, 'settings-delete-error');
+  await captureScreenshot(page, 'settings-delete-error');
   await goBack(page, t);
   await context.setOffline(true);
   await page.getByText(t('settings:offline')).scrollIntoViewIfNeeded();
-  await capture(page, 'settings-offline');
+  await captureScreenshot(page, 'settings-offline');
 });

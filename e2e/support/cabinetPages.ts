@@ -1,10 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { pressButton } from './controls';
 import type { Translate } from './translation';
-
-export async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).last().click();
-}
 
 export async function openCabinetDetail(page: Page): Promise<void> {
   await page.goto('/');

@@ -10,7 +10,7 @@ const ATTEMPT_INTERVAL_MS = 150;
  * Writes the viewport to screenshots/<project>/<name>.png. Waits for two identical frames, so that
  * transitions have finished; with an endless animation, the last attempt is kept.
  */
-export async function capture(page: Page, name: string): Promise<void> {
+export async function captureScreenshot(page: Page, name: string): Promise<void> {
   const outputPath = path.join(OUTPUT_DIRECTORY, test.info().project.name, `${name}.png`);
   let previousImage: Buffer | undefined;
   for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt += 1) {

@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 
 import type { Item, ItemCreate } from '../../src/api/schema';
 import type { Account } from './account';
+import { pressButton } from './controls';
 import type { Translate } from './translation';
 
 /** Creates an item through the API: 12 cigars at USD 15 unless `overrides` says otherwise. */
@@ -19,17 +20,6 @@ export function addItem(account: Account, overrides: Partial<ItemCreate> = {}): 
     storedAt: '2026-03-14',
     ...overrides,
   });
-}
-
-export function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
-
-/** Sets the date or time field labelled `label` through the preview's picker. */
-export async function pickDate(page: Page, label: string, value: string): Promise<void> {
-  await page.getByRole('button', { name: `${label}, ` }).click();
-  await page.getByTestId('date-picker').fill(value);
-  await page.getByRole('dialog').getByRole('button').last().click();
 }
 
 /** Attaches an image file to the open item form through the library picker. */

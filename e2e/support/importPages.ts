@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { pressButton } from './collection';
+import { pressButton } from './controls';
 import type { Translate } from './translation';
 
 export async function openDataScreen(

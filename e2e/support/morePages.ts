@@ -1,15 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import type { Backend } from './backend';
+import { pressRow } from './controls';
 import type { Translate } from './translation';
-
-/** Presses the topmost row or button whose text starts with `label`. */
-export function pressRow(page: Page, label: string): Promise<void> {
-  return page
-    .getByRole('button', { name: new RegExp(`^${label}`) })
-    .last()
-    .click();
-}
 
 /** Opens a screen that the More tab links to, from any tab. */
 export async function openMoreLink(page: Page, t: Translate, route: string): Promise<void> {
