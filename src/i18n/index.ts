@@ -1,9 +1,5 @@
 // Hermes has no Intl.PluralRules, which i18next requires.
-import '@formatjs/intl-pluralrules/polyfill-force';
-import '@formatjs/intl-pluralrules/locale-data/de';
-import '@formatjs/intl-pluralrules/locale-data/en';
-import '@formatjs/intl-pluralrules/locale-data/fr';
-import '@formatjs/intl-pluralrules/locale-data/zh';
+import 'intl-pluralrules';
 
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
