@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
 
 import { createTokenStorageGateway } from '../../src/gateways/tokenStorageGateway';
@@ -31,4 +32,16 @@ test('the token is readable while the phone is locked', async () => {
   expect(SecureStore.setItemAsync.mock.lastCall[2]).toEqual({
     keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK,
   });
+});
+
+test('a session that the keychain kept from an earlier install loads as null', async () => {
+  await gateway.saveSession(session);
+  await AsyncStorage.clear();
+  expect(await gateway.loadSession()).toBeNull();
+});
+
+test('a failed read of the install marker is an error, not a sign-out', async () => {
+  await gateway.saveSession(session);
+  AsyncStorage.getItem.mockRejectedValueOnce(new Error('disk I/O error'));
+  await expect(gateway.loadSession()).rejects.toThrow('disk I/O error');
 });

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
 
 export interface StoredSession {
@@ -13,6 +14,8 @@ export interface TokenStorageGateway {
 }
 
 export const SESSION_STORAGE_KEY = 'vitrine.session';
+/** The iOS keychain outlives an uninstall. This marker does not, so a new install is signed out. */
+const INSTALL_MARKER_KEY = 'vitrine/v1/installMarker';
 
 export function createTokenStorageGateway(): TokenStorageGateway {
   // The default, WHEN_UNLOCKED, hides the token from background tasks on a locked iPhone.
@@ -20,10 +23,13 @@ export function createTokenStorageGateway(): TokenStorageGateway {
   return {
     async loadSession() {
       const json = await SecureStore.getItemAsync(SESSION_STORAGE_KEY, options);
-      return json === null ? null : (JSON.parse(json) as StoredSession);
+      if (json === null || (await AsyncStorage.getItem(INSTALL_MARKER_KEY)) === null) return null;
+      return JSON.parse(json) as StoredSession;
     },
-    saveSession: (session) =>
-      SecureStore.setItemAsync(SESSION_STORAGE_KEY, JSON.stringify(session), options),
+    async saveSession(session) {
+      await AsyncStorage.setItem(INSTALL_MARKER_KEY, 'true');
+      await SecureStore.setItemAsync(SESSION_STORAGE_KEY, JSON.stringify(session), options);
+    },
     deleteSession: () => SecureStore.deleteItemAsync(SESSION_STORAGE_KEY, options),
   };
 }
