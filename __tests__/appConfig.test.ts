@@ -75,13 +75,19 @@ describe('iOS', () => {
 });
 
 describe('Android', () => {
-  test.each(['CAMERA', 'ACCESS_FINE_LOCATION', 'ACCESS_COARSE_LOCATION'])('requests %s', (name) => {
-    expect(findAndroidPermission(name)).toEqual({ 'android:name': `android.permission.${name}` });
-  });
+  test.each(['CAMERA', 'ACCESS_FINE_LOCATION', 'ACCESS_COARSE_LOCATION', 'SCHEDULE_EXACT_ALARM'])(
+    'requests %s',
+    (name) => {
+      expect(findAndroidPermission(name)).toEqual({ 'android:name': `android.permission.${name}` });
+    },
+  );
 
-  test('removes the microphone permission that libraries declare', () => {
-    expect(findAndroidPermission('RECORD_AUDIO')['tools:node']).toBe('remove');
-  });
+  test.each(['RECORD_AUDIO', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'])(
+    'removes %s, which libraries declare',
+    (name) => {
+      expect(findAndroidPermission(name)['tools:node']).toBe('remove');
+    },
+  );
 
   test('allows HTTP for the setup hotspot', () => {
     expect(manifest.application[0].$['android:usesCleartextTraffic']).toBe('true');
