@@ -1,4 +1,5 @@
 import type { Gateways } from '../src/gateways/gateways';
+import { createBrowserAppearanceGateway } from './fakes/browserAppearanceGateway';
 import { createBrowserDatePickerGateway } from './fakes/browserDatePickerGateway';
 import { createBrowserFileGateway } from './fakes/browserFileGateway';
 import { createBrowserPhotoGateway } from './fakes/browserPhotoGateway';
@@ -8,6 +9,7 @@ import { createBrowserTokenStorageGateway } from './fakes/browserTokenStorageGat
 /** Returns stand-ins for the native modules that do not work in the browser preview. */
 export function createBrowserGateways(): Omit<Gateways, 'hotspot'> {
   return {
+    appearance: createBrowserAppearanceGateway(),
     datePicker: createBrowserDatePickerGateway(),
     files: createBrowserFileGateway(),
     photos: createBrowserPhotoGateway(),

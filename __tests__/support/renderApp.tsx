@@ -7,6 +7,7 @@ import { createApp } from '../../App';
 import { FakePushGateway } from '../../dev/fakes/FakePushGateway';
 import { apiClient } from '../../src/api/client';
 import { setAuthState } from '../../src/auth/authStore';
+import { createAppearanceGateway } from '../../src/gateways/appearanceGateway';
 import { hideSnackbar, resolveConfirmation } from '../../src/store/feedbackStore';
 import { applyUserPreferences } from '../../src/store/preferencesStore';
 import { createCare } from './careFactories';
@@ -47,6 +48,7 @@ export function createTokenStorage(session = SESSION) {
 /** Renders the whole app, signed in by default, with fake timers. Returns its gateways. */
 export async function renderApp(gatewayOverrides = {}) {
   const gateways = {
+    appearance: createAppearanceGateway(),
     datePicker: { presentation: 'dialog', openDialog: jest.fn() },
     photos: createFakePhotoGateway(),
     push: new FakePushGateway(),

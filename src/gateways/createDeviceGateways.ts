@@ -1,3 +1,4 @@
+import { createAppearanceGateway } from './appearanceGateway';
 import { createDatePickerGateway } from './datePickerGateway';
 import { createFileGateway } from './fileGateway';
 import type { Gateways } from './gateways';
@@ -8,6 +9,7 @@ import { createTokenStorageGateway } from './tokenStorageGateway';
 
 export function createDeviceGateways(): Gateways {
   return {
+    appearance: createAppearanceGateway(),
     datePicker: createDatePickerGateway(),
     files: createFileGateway(),
     hotspot: createHotspotGateway(),

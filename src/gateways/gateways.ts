@@ -1,5 +1,6 @@
 import { createContext, use } from 'react';
 
+import type { AppearanceGateway } from './appearanceGateway';
 import type { DatePickerGateway } from './datePickerGateway';
 import type { FileGateway } from './fileGateway';
 import type { HotspotGateway } from './hotspotGateway';
@@ -9,6 +10,7 @@ import type { TokenStorageGateway } from './tokenStorageGateway';
 
 /** The phone capabilities that a test or the browser preview cannot run. */
 export interface Gateways {
+  appearance: AppearanceGateway;
   datePicker: DatePickerGateway;
   files: FileGateway;
   hotspot: HotspotGateway;

@@ -11,6 +11,7 @@ import { useNotificationRegistration } from '../notifications/useNotificationReg
 import { StorageErrorScreen } from '../screens/StorageErrorScreen';
 import { SyncProvider } from '../sync/SyncProvider';
 import { createNavigationTheme } from '../theme/themes';
+import { useNativeAppearance } from '../theme/useNativeAppearance';
 import { RootNavigator } from './RootNavigator';
 import { SignInNavigator } from './SignInNavigator';
 
@@ -18,6 +19,7 @@ import { SignInNavigator } from './SignInNavigator';
 export function AuthSwitch(): ReactElement {
   const authState = useAuthStore();
   const [signInQueryClient] = useState(createQueryClient);
+  useNativeAppearance();
   useNotificationRegistration();
 
   if (authState.status === 'signedIn') {
