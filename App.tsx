@@ -10,6 +10,7 @@ import { subscribeToDeviceState } from './src/api/deviceState';
 import { useAuthStore } from './src/auth/authStore';
 import { configureSession, restoreSession } from './src/auth/session';
 import { ConfirmationDialog } from './src/components/ConfirmationDialog';
+import { DialogBackground } from './src/components/Dialog';
 import { SnackbarHost } from './src/components/SnackbarHost';
 import { GatewaysContext, type Gateways } from './src/gateways/gateways';
 import { i18n } from './src/i18n';
@@ -43,7 +44,9 @@ export function createApp({ apiUrl, gateways }: AppOptions): ComponentType {
             <GatewaysContext value={gateways}>
               <I18nextProvider i18n={i18n}>
                 <AppThemeProvider>
-                  <AuthSwitch />
+                  <DialogBackground>
+                    <AuthSwitch />
+                  </DialogBackground>
                   <SnackbarHost />
                   <ConfirmationDialog />
                 </AppThemeProvider>

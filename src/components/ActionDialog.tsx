@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Dialog, Portal } from 'react-native-paper';
 import styled from 'styled-components/native';
 
 import { spacing } from '../theme/dimensions';
+import { Dialog } from './Dialog';
 import type { IconName } from './Icon';
 import { SettingsRow } from './SettingsRow';
 import { Text } from './Text';
@@ -26,27 +26,25 @@ interface Props {
  */
 export function ActionDialog({ title, actions, onClose }: Props): ReactElement {
   return (
-    <Portal>
-      <Dialog visible onDismiss={onClose}>
-        <Content>
-          <Heading>
-            <Text role="heading" variant="title">
-              {title}
-            </Text>
-          </Heading>
-          {actions.map(({ onPress, ...rowProps }) => (
-            <SettingsRow
-              key={rowProps.label}
-              {...rowProps}
-              onPress={() => {
-                onClose();
-                onPress();
-              }}
-            />
-          ))}
-        </Content>
-      </Dialog>
-    </Portal>
+    <Dialog onClose={onClose}>
+      <Content>
+        <Heading>
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+        </Heading>
+        {actions.map(({ onPress, ...rowProps }) => (
+          <SettingsRow
+            key={rowProps.label}
+            {...rowProps}
+            onPress={() => {
+              onClose();
+              onPress();
+            }}
+          />
+        ))}
+      </Content>
+    </Dialog>
   );
 }
 

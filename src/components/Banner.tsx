@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { getTintColor, type ColorName } from '../theme/colors';
 import { radii, spacing } from '../theme/dimensions';
 import { Icon, type IconName } from './Icon';
@@ -16,6 +17,7 @@ interface Props {
 }
 
 export function Banner({ icon, message, color = 'primary', action }: Props): ReactElement {
+  useAnnouncement(color === 'danger' ? message : null);
   return (
     <Container aria-live="polite" $color={color}>
       <Icon name={icon} color={color} size={22} />

@@ -1,8 +1,13 @@
 import type { ReactElement } from 'react';
-import { Button as PaperButton } from 'react-native-paper';
-import { useTheme } from 'styled-components/native';
+import { ActivityIndicator, TouchableRipple } from 'react-native-paper';
+import styled, { useTheme } from 'styled-components/native';
 
+import { getTintColor } from '../theme/colors';
 import { radii, sizes, spacing } from '../theme/dimensions';
+import { Row } from './layout';
+import { Text } from './Text';
+
+const MAX_FONT_SCALE = 2;
 
 interface Props {
   label: string;
@@ -14,34 +19,51 @@ interface Props {
   disabled?: boolean;
 }
 
-const PAPER_MODES = { filled: 'contained', tonal: 'contained-tonal', text: 'text' } as const;
-
+/** Its label wraps. Paper's own `Button` truncates the label to one line. */
 export function Button(props: Props): ReactElement {
   const { label, onPress, variant = 'filled', isDestructive, isLoading, disabled } = props;
-  const { colors, typography } = useTheme();
-  const accentColor = isDestructive ? colors.danger : colors.primary;
-  const isFilled = variant === 'filled';
+  const { colors } = useTheme();
+  const accentColor = isDestructive ? 'danger' : 'primary';
+  const enabledTextColor = variant === 'filled' ? 'onPrimary' : accentColor;
+  const textColor = disabled ? 'textSecondary' : enabledTextColor;
+  const backgroundColors = {
+    filled: disabled ? colors.surfaceMuted : colors[accentColor],
+    tonal: colors.surfaceMuted,
+    text: undefined,
+  };
 
   return (
-    <PaperButton
-      mode={PAPER_MODES[variant]}
-      accessibilityLabel={label}
-      onPress={isLoading ? undefined : onPress}
-      loading={isLoading}
+    <TouchableRipple
+      borderless
+      role="button"
+      aria-label={label}
+      aria-busy={isLoading}
       disabled={disabled}
-      buttonColor={isFilled ? accentColor : undefined}
-      textColor={isFilled ? colors.onPrimary : accentColor}
-      maxFontSizeMultiplier={1.3}
-      style={{ borderRadius: radii.round }}
-      contentStyle={{ minHeight: variant === 'text' ? sizes.touchTarget : sizes.field }}
-      labelStyle={{
-        fontSize: typography.bodyStrong.fontSize,
-        lineHeight: typography.bodyStrong.lineHeight,
-        letterSpacing: 0,
-        marginHorizontal: isLoading ? spacing.xl : spacing.md,
-      }}
+      onPress={isLoading ? undefined : onPress}
+      rippleColor={getTintColor(colors[textColor])}
+      style={{ borderRadius: radii.round, backgroundColor: backgroundColors[variant] }}
     >
-      {label}
-    </PaperButton>
+      <Content
+        $justify="center"
+        $gap="sm"
+        $minHeight={variant === 'text' ? sizes.touchTarget : sizes.field}
+      >
+        {isLoading && <ActivityIndicator size={spacing.lg} color={colors[textColor]} />}
+        <Text
+          variant="bodyStrong"
+          color={textColor}
+          align="center"
+          selectable={false}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {label}
+        </Text>
+      </Content>
+    </TouchableRipple>
   );
 }
+
+const Content = styled(Row)<{ $minHeight: number }>`
+  min-height: ${({ $minHeight }) => $minHeight}px;
+  padding: ${spacing.sm}px ${spacing.md}px;
+`;

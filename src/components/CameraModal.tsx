@@ -10,7 +10,7 @@ import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { IconButton } from './IconButton';
 import { IconTile } from './IconTile';
-import { Row } from './layout';
+import { Column, Row } from './layout';
 import { Text } from './Text';
 
 interface Props {
@@ -35,7 +35,10 @@ export function CameraModal(props: Props): ReactElement {
   useEffect(() => {
     void requestPermission();
     // The user may grant the permission in system settings and return.
-    const subscription = AppState.addEventListener('change', () => void refreshPermission());
+    const subscription = AppState.addEventListener('change', (appState) => {
+      // Android reports a denial while its prompt is open, during which the app is not active.
+      if (appState === 'active') void refreshPermission();
+    });
     return () => subscription.remove();
   }, [requestPermission, refreshPermission]);
 
@@ -57,7 +60,11 @@ export function CameraModal(props: Props): ReactElement {
       animationType="fade"
       onRequestClose={onClose}
     >
-      <Container $topInset={insets.top} $bottomInset={insets.bottom}>
+      <Container
+        onAccessibilityEscape={onClose}
+        $topInset={insets.top}
+        $bottomInset={insets.bottom}
+      >
         <Row $justify="space-between">
           <Text role="heading" variant="title">
             {title}
@@ -74,7 +81,7 @@ export function CameraModal(props: Props): ReactElement {
             )}
           </EmptyState>
         ) : (
-          <>
+          <Column $fill $gap="lg">
             <Viewfinder>
               {permission?.granted && (
                 <CameraView
@@ -101,7 +108,7 @@ export function CameraModal(props: Props): ReactElement {
                 onPress={takePhoto}
               />
             )}
-          </>
+          </Column>
         )}
       </Container>
     </Modal>

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
-import { Dialog } from 'react-native-paper';
 
 import { resolveConfirmation, useFeedbackStore } from '../store/feedbackStore';
 import { spacing } from '../theme/dimensions';
 import { Button } from './Button';
+import { Dialog } from './Dialog';
 import { Column } from './layout';
 import { Text } from './Text';
 
@@ -16,8 +15,8 @@ export function ConfirmationDialog(): ReactElement | null {
   if (!confirmation) return null;
 
   return (
-    <Dialog visible testID="confirmation-dialog" onDismiss={() => resolveConfirmation(false)}>
-      <ScrollView contentContainerStyle={{ gap: spacing.xl, paddingHorizontal: spacing.xl }}>
+    <Dialog testID="confirmation-dialog" onClose={() => resolveConfirmation(false)}>
+      <Column $gap="xl" style={{ paddingHorizontal: spacing.xl }}>
         <Column $gap="sm">
           <Text role="heading" variant="title">
             {confirmation.title}
@@ -38,7 +37,7 @@ export function ConfirmationDialog(): ReactElement | null {
             onPress={() => resolveConfirmation(false)}
           />
         </Column>
-      </ScrollView>
+      </Column>
     </Dialog>
   );
 }

@@ -1,5 +1,7 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
+import type { ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { FAB } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
@@ -38,6 +40,7 @@ export function ScreenList<Row extends { id: string }>(props: Props<Row>): React
         keyExtractor={getRowId}
         // By default, the list follows its first visible row to wherever a new sort order puts it.
         maintainVisibleContentPosition={{ disabled: true }}
+        renderScrollComponent={renderScrollView}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         refreshControl={refreshControl}
@@ -65,6 +68,11 @@ export function ScreenList<Row extends { id: string }>(props: Props<Row>): React
       )}
     </Column>
   );
+}
+
+/** Keeps a search field in the header, and a row below it, clear of the keyboard. */
+function renderScrollView(props: ScrollViewProps): ReactElement {
+  return <KeyboardAwareScrollView {...props} bottomOffset={2 * sizes.row} />;
 }
 
 function getRowId(row: { id: string }): string {

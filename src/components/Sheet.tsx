@@ -30,7 +30,7 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
     >
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: BACKDROP_COLOR }}>
         <Backdrop aria-hidden onPress={onClose} $minHeight={insets.top + sizes.touchTarget} />
-        <Panel $bottomInset={insets.bottom}>
+        <Panel onAccessibilityEscape={onClose} $bottomInset={insets.bottom}>
           <Row $justify="space-between">
             <Text role="heading" variant="title">
               {title}

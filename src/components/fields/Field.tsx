@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import styled, { css } from 'styled-components/native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radii, sizes, spacing } from '../../theme/dimensions';
 import { Column } from '../layout';
 import { Text } from '../Text';
@@ -35,9 +36,10 @@ export function Field(props: PropsWithChildren<FieldProps>): ReactElement {
 }
 
 export function FieldError({ message }: { message: string }): ReactElement {
+  useAnnouncement(message);
   return (
-    <Annotation>
-      <Text role="alert" aria-live="polite" variant="caption" color="danger">
+    <Annotation aria-live="polite">
+      <Text role="alert" variant="caption" color="danger">
         {message}
       </Text>
     </Annotation>

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import styled from 'styled-components/native';
 
 import { sizes, spacing } from '../../theme/dimensions';
@@ -7,6 +8,8 @@ import { fontFamilies } from '../../theme/typography';
 export const Input = styled.TextInput.attrs(({ theme }) => ({
   placeholderTextColor: theme.colors.textSecondary,
   cursorColor: theme.colors.primary,
+  // `cursorColor` is for Android only, where this color would be an opaque highlight.
+  selectionColor: Platform.OS === 'ios' ? theme.colors.primary : undefined,
   keyboardAppearance: theme.isDark ? 'dark' : 'light',
 }))<{ $isMonospace?: boolean }>`
   flex: 1;

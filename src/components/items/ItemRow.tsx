@@ -56,7 +56,7 @@ export const ItemRow = memo(function ItemRow({ item, isUnsynced, onPress }: Prop
       leading={<ItemThumbnail item={item} />}
       trailing={hasRoomForAmounts && <Column $align="flex-end">{amounts}</Column>}
       subtitle={
-        <>
+        <Column>
           <Text variant="detail" color="textSecondary" numberOfLines={2}>
             {item.brand ? t('brandAndCategory', { brand: item.brand, category }) : category}
           </Text>
@@ -69,7 +69,7 @@ export const ItemRow = memo(function ItemRow({ item, isUnsynced, onPress }: Prop
             </Row>
           )}
           {isUnsynced && <UnsyncedLabel />}
-        </>
+        </Column>
       }
     />
   );

@@ -1,7 +1,6 @@
 import * as Haptics from 'expo-haptics';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dialog } from 'react-native-paper';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import Svg, { Line } from 'react-native-svg';
 import styled, { useTheme } from 'styled-components/native';
@@ -10,6 +9,7 @@ import { calculateLevelProgress, type Level } from '../../levels/levels';
 import { spacing } from '../../theme/dimensions';
 import { useUser } from '../../users/userQueries';
 import { Button } from '../Button';
+import { Dialog } from '../Dialog';
 import { Column } from '../layout';
 import { Text } from '../Text';
 import { LevelMedal, MEDAL_SIZE } from './LevelMedal';
@@ -34,7 +34,7 @@ function CelebrationDialog(props: { level: Level; onClose: () => void }): ReactE
   useEffect(() => void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success), []);
 
   return (
-    <Dialog visible testID="level-celebration" onDismiss={onClose}>
+    <Dialog testID="level-celebration" onClose={onClose}>
       <Content $gap="xl">
         <Column $align="center" $gap="xs">
           <MedalContainer>

@@ -6,6 +6,7 @@ import type { SettingsState } from '../../api/schema';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/layout';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radii, spacing } from '../../theme/dimensions';
 
 const STATE_STYLES = {
@@ -18,11 +19,13 @@ const STATE_STYLES = {
 export function SyncPill({ state }: { state: SettingsState | 'offline' }): ReactElement {
   const { t } = useTranslation('cabinets');
   const { icon, color } = STATE_STYLES[state];
+  const label = t(`settings.states.${state}`);
+  useAnnouncement(label);
   return (
     <Container testID="sync-state" aria-live="polite" $gap="xs">
       <Icon name={icon} color={color} size={16} />
       <Text variant="secondaryStrong" color={color}>
-        {t(`settings.states.${state}`)}
+        {label}
       </Text>
     </Container>
   );

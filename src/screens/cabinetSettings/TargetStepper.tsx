@@ -15,6 +15,7 @@ import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/layout';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { MetricInput } from './MetricInput';
 
 interface Props {
@@ -36,6 +37,9 @@ export function TargetStepper({ control, metric, disabled }: Props): ReactElemen
   const label = t(`settings.fields.${fieldNames.target}`);
   const errorMessage = fieldState.error?.message;
   const isOutsideAlertRange = field.value < alertMin || field.value > alertMax;
+  const warning =
+    errorMessage === undefined && isOutsideAlertRange ? t('settings.targetOutsideAlerts') : null;
+  useAnnouncement(warning);
 
   function stepTarget(direction: 1 | -1): void {
     void Haptics.selectionAsync();
@@ -76,11 +80,11 @@ export function TargetStepper({ control, metric, disabled }: Props): ReactElemen
         </Controls>
       </Row>
       {errorMessage !== undefined && <FieldError message={errorMessage} />}
-      {errorMessage === undefined && isOutsideAlertRange && (
+      {warning !== null && (
         <Row aria-live="polite" $gap="xs">
           <Icon name="alert-outline" color="primary" size={16} />
           <Text variant="caption" color="primary">
-            {t('settings.targetOutsideAlerts')}
+            {warning}
           </Text>
         </Row>
       )}

@@ -8,6 +8,7 @@ import { Column } from '../../components/layout';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { answerQuestion, hasNameColumn, hasOpenQuestion } from '../../imports/importChoices';
@@ -37,15 +38,15 @@ export function PreviewStep(props: { draft: ImportDraft; flow: ImportFlow }): Re
   }
   const blockingMessage = getBlockingMessage();
   const footerMessage = flow.importErrorMessage ?? blockingMessage;
+  useAnnouncement(footerMessage);
 
   return (
     <Screen
       title={t('previewTitle')}
       footer={
-        <Column $gap="sm">
+        <Column aria-live="polite" $gap="sm">
           {footerMessage !== null && (
             <Text
-              aria-live="polite"
               variant="detail"
               align="center"
               color={flow.importErrorMessage ? 'danger' : 'textSecondary'}
