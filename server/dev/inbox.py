@@ -17,10 +17,10 @@ class Inbox:
         self._on_mail = on_mail
 
     @asynccontextmanager
-    async def serve_smtp(self) -> AsyncIterator[int]:
-        """Listen on a free loopback port, and yield its number."""
+    async def serve_smtp(self, port: int = 0) -> AsyncIterator[int]:
+        """Listen on loopback, by default on a free port, and yield the port's number."""
         server = await asyncio.get_running_loop().create_server(
-            lambda: SMTP(self, hostname="localhost", enable_SMTPUTF8=True), "127.0.0.1", 0
+            lambda: SMTP(self, hostname="localhost", enable_SMTPUTF8=True), "127.0.0.1", port
         )
         async with server:
             yield server.sockets[0].getsockname()[1]

@@ -1,8 +1,10 @@
 pytest_plugins = [
-    "tests.fixtures.database",
     "tests.fixtures.application",
+    "tests.fixtures.database",
     "tests.fixtures.accounts",
     "tests.fixtures.cabinets",
     "tests.fixtures.collection",
     "tests.fixtures.alerts",
+    "tests.fixtures.processes",
+    "tests.fixtures.operations",
 ]
