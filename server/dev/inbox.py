@@ -5,6 +5,7 @@ import email
 import email.policy
 from collections.abc import AsyncIterator, Callable
 from contextlib import asynccontextmanager
+from uuid import UUID
 
 from aiosmtpd.smtp import SMTP, Envelope, Session
 
@@ -29,8 +30,9 @@ class Inbox:
         content = envelope.original_content or b""
         message = email.message_from_bytes(content, policy=email.policy.default)
         text = message.get_content().replace("\r\n", "\n")
+        mail_id = UUID(message["Message-ID"].strip().removeprefix("<").partition("@")[0])
         for recipient in envelope.rcpt_tos:
-            mail = Mail(to=recipient, subject=str(message["Subject"]), text=text)
+            mail = Mail(to=recipient, subject=str(message["Subject"]), text=text, id=mail_id)
             self.mails.append(mail)
             self._on_mail(mail)
         return "250 OK"

@@ -1,10 +1,11 @@
 """Outgoing e-mail."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from email.message import EmailMessage
-from email.utils import formatdate, make_msgid
+from email.utils import formatdate
 from typing import Protocol
 from urllib.parse import unquote
+from uuid import UUID, uuid4
 
 import aiosmtplib
 
@@ -19,6 +20,8 @@ class Mail:
     to: str
     subject: str
     text: str
+    # Determines the Message-ID, by which a mailbox recognizes a message that is sent again.
+    id: UUID = field(default_factory=uuid4, compare=False)
 
 
 class MailError(Exception):
@@ -28,6 +31,14 @@ class MailError(Exception):
 class Mailer(Protocol):
     async def send_mail(self, mail: Mail) -> None:
         """Send `mail`, or raise MailError."""
+
+
+def escape_header_text(text: str) -> str:
+    """Keep text that a user typed on one line, and from being decoded as RFC 2047.
+
+    `EmailMessage` decodes an encoded word such as `=?utf-8?q?=0A?=`, line breaks included.
+    """
+    return " ".join(text.splitlines()).replace("=?", "=\N{ZERO WIDTH SPACE}?")
 
 
 class SmtpMailer:
@@ -57,9 +68,8 @@ class SmtpMailer:
         message = EmailMessage()
         message["From"] = self._sender
         message["To"] = mail.to
-        # A subject may contain a name that a user typed, and a header holds one line.
-        message["Subject"] = " ".join(mail.subject.splitlines())
+        message["Subject"] = escape_header_text(mail.subject)
         message["Date"] = formatdate()
-        message["Message-ID"] = make_msgid(domain=self._message_id_domain)
+        message["Message-ID"] = f"<{mail.id}@{self._message_id_domain}>"
         message.set_content(mail.text, cte="quoted-printable")
         return message

@@ -69,6 +69,18 @@ async def test_cabinet_name_stays_text(owner, new_cabinet, deliver_mails, report
     assert mail.subject.startswith("{limit} <b>:")
 
 
+async def test_encoded_word_in_a_cabinet_name_adds_no_header(
+    owner, new_cabinet, deliver_mails, report_each_minute
+):
+    name = "=?utf-8?q?a=0D=0AX-Added:_1?="
+    await patch_json(owner, new_cabinet.url, name=name)
+    await report_each_minute(3, humidity=85)
+
+    [mail] = await deliver_mails()
+
+    assert mail.subject.replace("\N{ZERO WIDTH SPACE}", "") == f"{name}: humidity rose to 85 %"
+
+
 async def test_alert_while_mails_are_off_is_never_mailed(owner, deliver_mails, report_each_minute):
     await patch_json(owner, "/me", alertEmailsEnabled=False)
     await report_each_minute(3, humidity=85)
@@ -125,3 +137,32 @@ async def test_two_workers_send_one_mail(context, start_worker, deliver_mails, r
     await asyncio.gather(*(run_job(worker_context, job) for worker_context in contexts))
 
     assert len(await deliver_mails()) == 1
+
+
+async def test_runs_that_overlap_without_the_lock_send_one_mail(
+    deliver_mails, report_each_minute, inbox
+):
+    await report_each_minute(3, humidity=85)
+
+    await asyncio.gather(deliver_mails(), deliver_mails())
+
+    assert len(inbox.mails) == 1
+
+
+async def test_resent_mail_keeps_its_message_id(deliver_mails, report_each_minute, clock, database):
+    await report_each_minute(3, humidity=85)
+    await deliver_mails()
+    # The state after a worker was killed between the delivery and its record.
+    await database.execute("UPDATE alert_mails SET next_attempt_at = $1", clock())
+
+    first, second = await deliver_mails()
+
+    assert first.id == second.id
+
+
+async def test_different_alerts_have_different_message_ids(deliver_mails, report_each_minute):
+    await report_each_minute(3, temp_c=30, humidity=85)
+
+    first, second = await deliver_mails()
+
+    assert first.id != second.id

@@ -1,4 +1,4 @@
-"""Clients retry an unanswered request, as the app and the firmware do, and never an answered one."""
+"""Like the app and the firmware, these clients resend a request only until it is acknowledged."""
 
 import asyncio
 from contextlib import suppress

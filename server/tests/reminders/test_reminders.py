@@ -200,3 +200,12 @@ async def test_records_of_another_account_are_not_found(owner, other_user, cabin
     ]
 
     assert [response.status_code for response in responses] == [404] * 6
+
+
+async def test_removing_a_cabinet_deletes_only_its_reminders(owner, cabinet):
+    await create_reminder(owner, cabinetId=cabinet.id)
+    unrelated = await create_reminder(owner)
+
+    await owner.delete(cabinet.url)
+
+    assert await get_json(owner, "/reminders") == [unrelated]

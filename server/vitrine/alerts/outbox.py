@@ -1,7 +1,7 @@
 """The job that sends queued alert e-mails, so that ingest never waits for SMTP."""
 
 import logging
-from datetime import datetime, timedelta
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import select, update
@@ -28,13 +28,29 @@ async def send_alert_mails(context: AppContext) -> None:
         )
         alert_ids = result.all()
     for alert_id in alert_ids:
+        if not await _claim_mail(context, alert_id):
+            continue
         try:
             await _send_alert_mail(context, alert_id)
         except MailError as error:
             logger.warning("The e-mail for alert %s was not sent: %s", alert_id, error)
-            await _set_next_attempt(context, alert_id, context.clock() + RETRY_INTERVAL)
         else:
-            await _set_next_attempt(context, alert_id, None)
+            await _mark_mail_done(context, alert_id)
+
+
+async def _claim_mail(context: AppContext, alert_id: UUID) -> bool:
+    """Schedule the retry before the attempt, and return False if another run has done so.
+
+    The job's lock is not enough: a database restart releases it while this run continues.
+    """
+    now = context.clock()
+    statement = (
+        update(AlertMailRow)
+        .where(AlertMailRow.alert_id == alert_id, AlertMailRow.next_attempt_at <= now)
+        .values(next_attempt_at=now + RETRY_INTERVAL)
+    )
+    async with context.autocommit_engine.connect() as connection:
+        return (await connection.execute(statement)).rowcount == 1
 
 
 async def _send_alert_mail(context: AppContext, alert_id: UUID) -> None:
@@ -51,7 +67,7 @@ async def _send_alert_mail(context: AppContext, alert_id: UUID) -> None:
         await context.mailer.send_mail(render_alert_mail(*row))
 
 
-async def _set_next_attempt(context: AppContext, alert_id: UUID, at: datetime | None) -> None:
+async def _mark_mail_done(context: AppContext, alert_id: UUID) -> None:
     statement = update(AlertMailRow).where(AlertMailRow.alert_id == alert_id)
     async with context.autocommit_engine.connect() as connection:
-        await connection.execute(statement.values(next_attempt_at=at))
+        await connection.execute(statement.values(next_attempt_at=None))

@@ -112,4 +112,5 @@ def render_alert_mail(alert: AlertRow, cabinet_name: str, user: UserRow) -> Mail
         to=user.email,
         subject=template.subjects[alert.type].format(**fields),
         text=f"{text.format(**fields)}\n\n{template.footer}\n",
+        id=alert.id,
     )
