@@ -5,6 +5,7 @@ import pytest
 
 from tests.fixtures.application import get_error
 from tests.fixtures.cabinets import FakeDevice, get_pairing_result, pair_device, start_pairing
+from tests.fixtures.database import wait_for_blocked_query
 
 SETTING_NAMES = (
     "targetTempC",
@@ -148,3 +149,12 @@ async def test_creation_hook_runs_once_per_cabinet(owner, device, context):
     await pair_device(owner, device)
 
     assert created_ids == [cabinet.id]
+
+
+async def test_pairing_during_account_deletion_is_refused(owner, database):
+    async with database.transaction():
+        await database.execute("DELETE FROM users")
+        request = asyncio.create_task(owner.post("/pairing", json={"name": "A", "category": "tea"}))
+        await wait_for_blocked_query(database)
+
+    assert get_error(await request) == (401, "UNAUTHORIZED")

@@ -20,6 +20,7 @@ from vitrine.pairing.schemas import (
     PairingResult,
     PairingStatus,
 )
+from vitrine.users.service import get_user
 
 MAX_CABINET_COUNT = 100
 TOKEN_LIFETIME = timedelta(minutes=10)
@@ -43,6 +44,8 @@ async def create_pairing(
     request: NewCabinetPairing | ChangeWifiPairing,
     now: datetime,
 ) -> Pairing:
+    # Account deletion locks the owner before the cabinet. The reverse order could deadlock.
+    await get_user(session, owner_id, lock=True)
     token = secrets.token_urlsafe(32)
     pairing = PairingRow(
         owner_id=owner_id, token_hash=hash_pairing_token(token), expires_at=now + TOKEN_LIFETIME
