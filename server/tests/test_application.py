@@ -11,6 +11,7 @@ from vitrine.app import create_api, create_app
 from vitrine.config import Settings
 from vitrine.mail import Mail
 from vitrine.migrations import create_alembic_config
+from vitrine.registry import JOBS
 from vitrine.scheduler import Job, run_job
 
 JSON_HEADERS = {"Content-Type": "application/json"}
@@ -112,3 +113,11 @@ async def test_line_break_in_a_subject_stays_text(context, inbox):
     await context.mailer.send_mail(Mail(EMAIL, "Cellar\r\nBcc: x@vitrine.example", "Text\n"))
 
     assert inbox.mails == [Mail(EMAIL, "Cellar Bcc: x@vitrine.example", "Text\n")]
+
+
+async def test_jobs_run_together_on_a_pool_of_one_connection(start_worker):
+    context = (await start_worker(database_pool_size=1)).state.context
+
+    results = await asyncio.gather(*(run_job(context, job) for job in JOBS))
+
+    assert results == [True] * len(JOBS)

@@ -14,6 +14,7 @@ from vitrine.clock import Clock, get_system_time
 from vitrine.config import Settings, load_settings
 from vitrine.context import AppContext, CodeGenerator
 from vitrine.errors import ERROR_RESPONSES, add_error_handlers
+from vitrine.garbage_collection import tune_garbage_collector
 from vitrine.mail import Mailer, SmtpMailer
 from vitrine.scheduler import create_scheduler
 
@@ -30,6 +31,7 @@ async def lifespan(app: FastAPI) -> AsyncIterator[None]:
             scheduler = create_scheduler(context, registry.JOBS)
             scheduler.start()
             stack.callback(scheduler.shutdown)
+        stack.enter_context(tune_garbage_collector())
         yield
 
 

@@ -20,7 +20,7 @@ class Settings(DatabaseSettings):
     mail_from: str = Field(min_length=3)
     public_url: HttpUrl
 
-    database_pool_size: PositiveInt = 10
+    database_pool_size: PositiveInt = 16
     scheduler_enabled: bool = True
     hourly_codes_per_address: PositiveInt = 5
     hourly_codes_per_ip: PositiveInt = 50

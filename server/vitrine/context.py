@@ -49,6 +49,8 @@ class AppContext:
         # Shares the pool. A single statement on it saves the BEGIN and COMMIT round trips.
         self.autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
         self.create_session = async_sessionmaker(self.engine, expire_on_commit=False)
+        # A job's lock is outside the pool, or jobs could fill the pool and then wait for it.
+        self.create_lock_session = async_sessionmaker(create_engine(settings.database_url))
         self.listener = Listener(settings.database_url)
 
 

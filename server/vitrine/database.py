@@ -7,7 +7,7 @@ from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
 
 import asyncpg
-from sqlalchemy import DateTime, Double, Enum, ForeignKey, MetaData, Text, func, select
+from sqlalchemy import DateTime, Double, Enum, ForeignKey, MetaData, NullPool, Text, func, select
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
@@ -44,13 +44,16 @@ async def connect_to_database(database_url: str) -> "asyncpg.Connection[asyncpg.
     return await asyncpg.connect(database_url, timeout=CONNECT_TIMEOUT_SECONDS)
 
 
-def create_engine(database_url: str, pool_size: int = 5) -> AsyncEngine:
+def create_engine(database_url: str, pool_size: int | None = None) -> AsyncEngine:
+    """Without `pool_size`, each use opens its own connection."""
+    # No overflow: under load, it would start and end dozens of PostgreSQL processes a second.
+    pool_options = {"pool_size": pool_size, "max_overflow": 0}
     # asyncpg parses the URL itself, so libpq parameters such as `sslmode` work.
     return create_async_engine(
         "postgresql+asyncpg://",
         async_creator=partial(connect_to_database, database_url),
-        pool_size=pool_size,
         hide_parameters=True,
+        **(pool_options if pool_size else {"poolclass": NullPool}),
     )
 
 

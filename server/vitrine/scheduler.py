@@ -25,7 +25,7 @@ class Job:
 
 async def run_job(context: AppContext, job: Job) -> bool:
     """Run `job` and return True, or return False if another worker is running it."""
-    async with context.create_session() as lock_session:
+    async with context.create_lock_session() as lock_session:
         if not await try_acquire_lock(lock_session, f"job:{job.name}"):
             return False
         await job.function(context)

@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import and_, select
+from sqlalchemy import and_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vitrine.cabinets.devices import Device, UnboundDeviceError
@@ -20,6 +20,22 @@ from vitrine.commands.service import (
 from vitrine.context import AppContext
 from vitrine.errors import NotFoundError
 from vitrine.pubsub import publish_topic, wait_for_event
+
+# The outer join gives a bound device with no commands one row of NULLs.
+SELECT_PENDING_COMMANDS = (
+    select(CommandRow)
+    .select_from(CabinetRow)
+    .outerjoin(
+        CommandRow,
+        and_(
+            CommandRow.cabinet_id == CabinetRow.id,
+            CommandRow.sequence > bindparam("after_sequence"),
+            build_pending_condition(bindparam("now")),
+        ),
+    )
+    .where(CabinetRow.device_secret_hash == bindparam("secret_hash"))
+    .order_by(CommandRow.sequence)
+)
 
 
 async def wait_for_commands(
@@ -67,21 +83,9 @@ async def acknowledge_command(
 async def _list_pending_commands(
     context: AppContext, device: Device, after_sequence: int, now: datetime
 ) -> list[DeviceCommand]:
-    is_deliverable = and_(
-        CommandRow.cabinet_id == CabinetRow.id,
-        CommandRow.sequence > after_sequence,
-        build_pending_condition(now),
-    )
-    # The outer join gives a bound device with no commands one row of NULLs.
-    query = (
-        select(CommandRow)
-        .select_from(CabinetRow)
-        .outerjoin(CommandRow, is_deliverable)
-        .where(CabinetRow.device_secret_hash == device.secret_hash)
-        .order_by(CommandRow.sequence)
-    )
+    parameters = {"secret_hash": device.secret_hash, "after_sequence": after_sequence, "now": now}
     async with context.autocommit_engine.connect() as connection:
-        rows = (await connection.execute(query)).all()
+        rows = (await connection.execute(SELECT_PENDING_COMMANDS, parameters)).all()
     if not rows:
         raise UnboundDeviceError
     millisecond = timedelta(milliseconds=1)

@@ -7,7 +7,7 @@ is taken. An acknowledgement therefore cannot overtake a timeout that the app ha
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, delete, select
+from sqlalchemy import BindParameter, ColumnElement, and_, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vitrine.cabinets.models import CabinetRow
@@ -31,7 +31,7 @@ def get_command_topic(command_id: UUID) -> str:
     return f"command:{command_id}"
 
 
-def build_pending_condition(now: datetime) -> ColumnElement[bool]:
+def build_pending_condition(now: datetime | BindParameter[datetime]) -> ColumnElement[bool]:
     return and_(CommandRow.status == CommandStatus.SENT, CommandRow.expires_at > now)
 
 

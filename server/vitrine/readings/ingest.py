@@ -7,7 +7,7 @@ from typing import Any, NamedTuple
 from sqlalchemy import Row, text
 
 from vitrine.cabinets.devices import Device, UnboundDeviceError
-from vitrine.cabinets.models import OFFLINE_AFTER
+from vitrine.cabinets.models import OFFLINE_AFTER, CabinetRow
 from vitrine.cabinets.schemas import (
     MAX_HUMIDITY,
     MAX_TEMP_C,
@@ -70,7 +70,15 @@ STORE_READINGS = text("""
             humidity_max = greatest(stored.humidity_max, excluded.humidity_max)
     )
     SELECT * FROM cabinet
-""")
+""").columns(
+    # With the columns named, SQLAlchemy caches the result's layout between executions.
+    CabinetRow.id,
+    CabinetRow.state_version,
+    CabinetRow.temp_alert_min,
+    CabinetRow.temp_alert_max,
+    CabinetRow.hum_alert_min,
+    CabinetRow.hum_alert_max,
+)
 
 
 class Reading(NamedTuple):
