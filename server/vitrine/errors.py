@@ -116,9 +116,12 @@ async def handle_validation_error(_: Request, error: RequestValidationError) -> 
 
 
 async def handle_database_error(_: Request, error: Exception) -> JSONResponse:
-    """Answer 503 if the database is unreachable; any other database error is a fault."""
-    if isinstance(error, sqlalchemy_errors.DBAPIError) and not error.connection_invalidated:
-        raise error
+    """Answer 503 if a retry can succeed; any other database error is a fault."""
+    if isinstance(error, sqlalchemy_errors.DBAPIError):
+        # OperationalError includes a server that is starting or stopping, and a deadlock.
+        is_operational = isinstance(error, sqlalchemy_errors.OperationalError)
+        if not (is_operational or error.connection_invalidated):
+            raise error
     logger.warning("The database is unavailable: %s", type(error).__name__)
     return ApiError(503, ErrorCode.SERVICE_UNAVAILABLE, "the database is unavailable").to_response()
 
