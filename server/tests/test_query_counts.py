@@ -7,6 +7,9 @@ from tests.fixtures.collection import get_json
 
 URLS = [
     "/me",
+    "/cabinets",
+    "/exports/items",
+    "/exports/tastings",
     "/items",
     "/tastings",
     "/reminders",
