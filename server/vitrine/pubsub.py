@@ -27,12 +27,14 @@ async def publish_topic(session: AsyncSession, topic: str) -> None:
     await session.execute(select(func.pg_notify(CHANNEL, topic)))
 
 
-async def wait_for_event(event: asyncio.Event, timeout_seconds: float) -> None:
-    """Return when `event` is set or the timeout elapses, and clear `event`."""
+async def wait_for_event(event: asyncio.Event, timeout_seconds: float) -> bool:
+    """Return whether `event` was set within the timeout, and clear `event`."""
     with suppress(TimeoutError):
         async with asyncio.timeout(timeout_seconds):
             await event.wait()
+    was_set = event.is_set()
     event.clear()
+    return was_set
 
 
 class Listener:

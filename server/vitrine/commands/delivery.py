@@ -49,7 +49,9 @@ async def wait_for_commands(
             commands = await _list_pending_commands(context, device, after_sequence, now)
             if commands or now >= poll_deadline:
                 return commands
-            await wait_for_event(notification, (poll_deadline - now).total_seconds())
+            if not await wait_for_event(notification, (poll_deadline - now).total_seconds()):
+                # Another query would only repeat the one that starts the device's next poll.
+                return []
 
 
 async def acknowledge_command(

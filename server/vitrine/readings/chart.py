@@ -101,21 +101,24 @@ async def _get_bucket_chart(
     start_at = end_at - width * bucket_count
     parameters = {"cabinet_id": cabinet_id, "start_at": start_at, "end_at": end_at, "width": width}
     rows = (await connection.execute(SELECT_BUCKETS, parameters)).all()
-    starts, counts, temp_sums, humidity_sums, temp_mins, temp_maxes, hum_mins, hum_maxes = (
+    _, counts, temp_sums, humidity_sums, temp_mins, temp_maxes, hum_mins, hum_maxes = (
         _transpose_rows(rows, column_count=8)
     )
 
-    temperatures = _calculate_averages(starts, temp_sums, counts)
-    humidities = _calculate_averages(starts, humidity_sums, counts)
-    bucket_starts = (start_at + width * index for index in range(bucket_count))
+    # Pydantic validates a list of dicts in one call, which is faster than one call for each point.
+    points: list[dict[str, Any]] = [
+        {"at": start_at + width * index, "tempC": None, "humidity": None}
+        for index in range(bucket_count)
+    ]
+    for at, count, temp_sum, humidity_sum, *_ in rows:
+        point = points[(at - start_at) // width]
+        point["tempC"] = round_measurement(temp_sum / count)
+        point["humidity"] = round_measurement(humidity_sum / count)
     return Chart(
         range=chart_range,
         start_at=start_at,
         end_at=end_at,
-        data_points=[
-            DataPoint(at=at, temp_c=temperatures.get(at), humidity=humidities.get(at))
-            for at in bucket_starts
-        ],
+        data_points=points,
         temp_c=_calculate_statistics(sum(counts), temp_sums, temp_mins, temp_maxes),
         humidity=_calculate_statistics(sum(counts), humidity_sums, hum_mins, hum_maxes),
     )
@@ -123,13 +126,6 @@ async def _get_bucket_chart(
 
 def _transpose_rows(rows: Sequence[Sequence[Any]], column_count: int) -> list[tuple[Any, ...]]:
     return list(zip(*rows, strict=True)) or [()] * column_count
-
-
-def _calculate_averages(
-    starts: Sequence[datetime], sums: Sequence[float], counts: Sequence[int]
-) -> dict[datetime, float]:
-    buckets = zip(starts, sums, counts, strict=True)
-    return {start: round_measurement(total / count) for start, total, count in buckets}
 
 
 def _calculate_statistics(
