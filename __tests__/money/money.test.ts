@@ -46,6 +46,13 @@ test('a currency without a rate is not converted', () => {
   expect(convertToText(subtotals)).toEqual(['108.5 USD', '900 JPY']);
 });
 
+test('a converted total has the date of its oldest rate', () => {
+  const yenRate = { fromCurrency: 'JPY', toCurrency: 'USD', rate: '0.007', date: '2026-01-05' };
+  const settings = { currency: 'USD', displayCurrency: 'USD', exchangeRates: [euroRate, yenRate] };
+  const subtotals = [createMoney(100, 'EUR'), createMoney(900, 'JPY')];
+  expect(convertSubtotals(subtotals, settings).rateDate).toBe('2026-01-05');
+});
+
 test('a rate to another currency is not applied', () => {
   expect(convertToText([createMoney(100, 'EUR')], { displayCurrency: 'CHF' })).toEqual(['100 EUR']);
 });

@@ -53,6 +53,13 @@ test('a daily reminder has one repeating trigger', () => {
   expect(planTriggers(createDailyReminder())).toEqual([{ type: 'daily', hour: 8, minute: 0 }]);
 });
 
+test.each(['inspection', 'scheduled'])('a reminder of kind %s notifies at its due time', (kind) => {
+  const dueAt = '2027-04-20T10:00:00Z';
+  expect(planTriggers(createReminder({ kind, dueAt }))).toEqual([
+    { type: 'date', timestamp: Date.parse(dueAt) },
+  ]);
+});
+
 test('a daily reminder that is done before its time skips today', () => {
   expect(planTriggers(createDailyReminder({ lastCompletedOn: '2027-03-27' }))).toEqual([
     ...[1, 2, 3, 4, 5, 6].map((weekday) => ({ type: 'weekly', weekday, hour: 8, minute: 0 })),

@@ -49,11 +49,21 @@ async function pressPower(durationMs) {
 }
 
 describe('light', () => {
-  test('shows the new state before the acknowledgement', async () => {
+  test('is enabled while the power is off', async () => {
+    await openCabinetDetail({ powerOn: false });
+    expect(getLightState().disabled).toBe(false);
+  });
+
+  test('sends its command while the power is off', async () => {
     await openCabinetDetail({ powerOn: false });
     await switchLight(true);
-    expect(getLightState().isOn).toBe(true);
     expect(listSentCommands()).toEqual([{ type: 'light', payload: { lightOn: true } }]);
+  });
+
+  test('shows the new state before the acknowledgement', async () => {
+    await openCabinetDetail();
+    await switchLight(true);
+    expect(getLightState().isOn).toBe(true);
   });
 
   test('a second toggle is sent after the first is acknowledged', async () => {
@@ -159,6 +169,11 @@ describe('status', () => {
   test('a value out of range is flagged', async () => {
     await openCabinetDetail({ lastHumidity: 82 });
     expect(screen.getByTestId('climate-panel')).toHaveTextContent(/Humidity too high/);
+  });
+
+  test('the climate panel shows the targets', async () => {
+    await openCabinetDetail();
+    expect(screen.getByTestId('climate-panel')).toHaveTextContent(/Target 18\.0\s°C.*Target 69\s%/);
   });
 
   test('a cabinet that was removed on another phone says so', async () => {

@@ -31,15 +31,27 @@ test('a stepped target is Pending until the cabinet acknowledges it', async () =
   expect(getSyncPill()).toHaveTextContent(/Synced/);
 });
 
-test('a timeout restores the target and keeps the saved threshold', async () => {
-  await openCabinetSettings();
-  await fillField('Target humidity', '72');
-  await fillField('Upper humidity limit', '78');
-  await pressButton('Save');
-  await finishCommand('timeout', { settingsState: 'failed' });
-  expect(screen.getByLabelText('Target humidity')).toHaveDisplayValue('69');
-  expect(screen.getByLabelText('Upper humidity limit')).toHaveDisplayValue('78');
-  expect(getSyncPill()).toHaveTextContent(/Not applied/);
+describe('after a timeout', () => {
+  beforeEach(async () => {
+    await openCabinetSettings();
+    await fillField('Target humidity', '72');
+    await fillField('Upper humidity limit', '78');
+    await pressButton('Save');
+    await finishCommand('timeout', { settingsState: 'failed' });
+  });
+
+  test('the target is restored', () => {
+    expect(screen.getByLabelText('Target humidity')).toHaveDisplayValue('69');
+  });
+
+  test('the saved threshold stays', () => {
+    expect(screen.getByLabelText('Upper humidity limit')).toHaveDisplayValue('78');
+  });
+
+  test('the failure is shown', () => {
+    expect(getSyncPill()).toHaveTextContent(/Not applied/);
+    expect(screen.getByText('Cabinet did not respond')).toBeOnTheScreen();
+  });
 });
 
 test('a pending target is still shown after the screen is reopened', async () => {
@@ -123,21 +135,34 @@ test('leaving with edits asks first', async () => {
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
 
-test('the unit is saved to the account and converts a typed target', async () => {
-  await openCabinetSettings();
-  mockApi.onPatch('/me').reply(200, createUser({ unit: 'F' }));
-  await fillField('Target temperature', '20');
-  await pressByRole('radio', '°F');
-  expect(getRequestBodies('patch', '/me')).toEqual([{ unit: 'F' }]);
-  expect(screen.getByLabelText('Target temperature')).toHaveDisplayValue('68');
+describe('a change of unit', () => {
+  beforeEach(async () => {
+    await openCabinetSettings();
+    mockApi.onPatch('/me').reply(200, createUser({ unit: 'F' }));
+    await fillField('Target temperature', '20');
+    await pressByRole('radio', '°F');
+  });
+
+  test('is saved to the account', () => {
+    expect(getRequestBodies('patch', '/me')).toEqual([{ unit: 'F' }]);
+  });
+
+  test('converts a typed target', () => {
+    expect(screen.getByLabelText('Target temperature')).toHaveDisplayValue('68');
+  });
 });
 
-test('removal names what is deleted, then returns to Home', async () => {
+test('the confirmation of a removal names what is deleted', async () => {
+  await openCabinetSettings();
+  await pressButton('Remove cabinet');
+  expect(screen.getByText(/reminders are deleted\. Its items stay/)).toBeOnTheScreen();
+});
+
+test('a removal returns to Home without asking about unsaved edits', async () => {
   await openCabinetSettings();
   mockApi.onDelete(CABINET_URL).reply(204);
   await fillField('Name', 'Library');
   await pressButton('Remove cabinet');
-  expect(screen.getByText(/reminders are deleted\. Its items stay/)).toBeOnTheScreen();
   mockApi.onGet('/cabinets').reply(200, []);
   await pressButton('Remove cabinet');
   expect(await screen.findByText('Add your first cabinet')).toBeOnTheScreen();

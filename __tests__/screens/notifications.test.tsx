@@ -26,14 +26,24 @@ async function returnToForeground() {
   await advanceTime(10);
 }
 
-test('an alert notifies once on any screen, and counts on the tab', async () => {
-  const alerts = [];
-  mockAlertRoutes(mockApi, alerts);
-  const { push } = await renderApp();
-  alerts.push(createAlert());
-  await advanceTime(31_000);
-  expect(push.presented).toMatchObject([{ title: 'Humidity reached 85\u00a0%' }]);
-  expect(screen.getByRole('tab', { name: 'Reminders, 1 unread alert' })).toBeOnTheScreen();
+describe('a new alert', () => {
+  let push;
+
+  beforeEach(async () => {
+    const alerts = [];
+    mockAlertRoutes(mockApi, alerts);
+    ({ push } = await renderApp());
+    alerts.push(createAlert());
+    await advanceTime(31_000);
+  });
+
+  test('notifies once in two polls', () => {
+    expect(push.presented).toMatchObject([{ title: 'Humidity reached 85\u00a0%' }]);
+  });
+
+  test('counts on the tab', () => {
+    expect(screen.getByRole('tab', { name: 'Reminders, 1 unread alert' })).toBeOnTheScreen();
+  });
 });
 
 test('without the permission, an alert shows in the app', async () => {

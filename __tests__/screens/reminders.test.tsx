@@ -87,6 +87,21 @@ test('a suggestion fills the form', async () => {
   ]);
 });
 
+test('a new inspection defaults to 7 days', async () => {
+  await openNewReminderForm();
+  expect(screen.getByLabelText('Days between inspections')).toHaveDisplayValue('7');
+});
+
+test('a scheduled reminder has a due time and no interval', async () => {
+  await openNewReminderForm();
+  await fillField('Name', 'Replace the filter');
+  await pressByRole('radio', 'Once');
+  await pressButton('Save');
+  expect(getRequestBodies('post', '/reminders')).toMatchObject([
+    { kind: 'scheduled', dueAt: '2027-01-17T17:00:00.000Z', intervalDays: null },
+  ]);
+});
+
 test('the first due date of a new inspection follows its interval', async () => {
   await openNewReminderForm();
   await fillField('Days between inspections', '3');

@@ -34,6 +34,17 @@ function layOutPlot(testID) {
   fireEvent(screen.getByTestId(testID), 'layout', { nativeEvent: { layout: { width: 280 } } });
 }
 
+test('the list has months and years', async () => {
+  mockApi
+    .onGet('/reports')
+    .reply(200, [createReport({ period: '2026', kind: 'year' }), createReport()]);
+  await renderApp();
+  await pressByRole('tab', 'More');
+  await pressButton(/^Reports/);
+  expect(screen.getByRole('button', { name: /^2026/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^April/ })).toBeOnTheScreen();
+});
+
 test('a period without activity shows zeros', async () => {
   await openReport(createReport());
   expect(screen.getByTestId('report-statement')).toHaveTextContent(

@@ -48,13 +48,34 @@ test('sign-up sends the settings of the phone', async () => {
   ]);
 });
 
-test('a wrong code shows "Code incorrect" and does not end a session', async () => {
-  mockApi.onPost('/auth/verify').reply(401, { code: 'CODE_INCORRECT', message: '' });
-  const { tokenStorage } = await submitEmail();
-  await fillField('Sign-in code', '000000');
+describe('a wrong code', () => {
+  let tokenStorage;
 
-  expect(await screen.findByText('Code incorrect')).toBeOnTheScreen();
-  expect(tokenStorage.deleteSession).not.toHaveBeenCalled();
+  beforeEach(async () => {
+    mockApi.onPost('/auth/verify').reply(401, { code: 'CODE_INCORRECT', message: '' });
+    ({ tokenStorage } = await submitEmail());
+    await fillField('Sign-in code', '000000');
+  });
+
+  test('shows "Code incorrect"', async () => {
+    expect(await screen.findByText('Code incorrect')).toBeOnTheScreen();
+  });
+
+  test('does not end a session', () => {
+    expect(tokenStorage.deleteSession).not.toHaveBeenCalled();
+  });
+
+  test('can be corrected', async () => {
+    mockApi.onPost('/auth/verify').reply(200, { token: SESSION.token, user: createUser() });
+    await fillField('Sign-in code', '481516');
+    expect(await screen.findByText('Your collection')).toBeOnTheScreen();
+  });
+});
+
+test('no new code can be requested within 30 seconds', async () => {
+  await submitEmail();
+  await advanceTime(28_000);
+  expect(screen.getByRole('button', { name: /^New code in/ })).toBeDisabled();
 });
 
 test('a new code can be requested after 30 seconds', async () => {
