@@ -21,7 +21,7 @@ beforeEach(async () => {
 
 afterEach(() => phone.kill());
 
-async function reconnect() {
+async function restoreConnection() {
   onlineManager.setOnline(true);
   await phone.advanceTime(1000);
 }
@@ -45,13 +45,13 @@ describe('an offline edit', () => {
   test('is sent after a month offline', async () => {
     jest.setSystemTime(Date.now() + 31 * DAY_MS);
     await phone.restart();
-    await reconnect();
+    await restoreConnection();
     expect(phone.api.items.get('item-1').quantity).toBe(7);
   });
 
   test('is not sent in the session of another user', async () => {
     await phone.restart('user-2');
-    await reconnect();
+    await restoreConnection();
     expect(phone.api.writes).toEqual([]);
   });
 
@@ -210,7 +210,7 @@ describe('a photo', () => {
     onlineManager.setOnline(false);
     await phone.enqueue(setPhoto('item-1'));
     await phone.restart();
-    await reconnect();
+    await restoreConnection();
     expect(phone.collection.items[0].photoUrl).toBe('/media/photo-1');
     expect(phone.photos.deletePhoto).toHaveBeenCalledWith('stored.jpg');
   });
