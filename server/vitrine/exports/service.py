@@ -1,4 +1,5 @@
 import asyncio
+from datetime import datetime
 from decimal import Decimal
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -50,6 +51,10 @@ async def export_tastings(session: AsyncSession, owner_id: UUID) -> bytes:
     return await asyncio.to_thread(encode_csv, TASTING_HEADER, rows, user.locale)
 
 
+def format_local_time(at: datetime, time_zone: ZoneInfo) -> str:
+    return at.astimezone(time_zone).replace(tzinfo=None).isoformat(" ", "seconds")
+
+
 async def export_readings(session: AsyncSession, owner_id: UUID, cabinet_id: UUID) -> bytes:
     user = await get_user(session, owner_id)
     await get_cabinet(session, owner_id, cabinet_id)
@@ -61,7 +66,7 @@ async def export_readings(session: AsyncSession, owner_id: UUID, cabinet_id: UUI
     time_zone = ZoneInfo(user.time_zone)
     # Excel reads `localTime` as a date. `at` stays unambiguous when the clocks go back.
     rows = (
-        (f"{at.astimezone(time_zone):%Y-%m-%d %H:%M:%S}", temp_c, humidity, at.isoformat())
+        (format_local_time(at, time_zone), temp_c, humidity, at.isoformat())
         for at, temp_c, humidity in readings.all()
     )
     return await asyncio.to_thread(encode_csv, READING_HEADER, rows, user.locale)

@@ -27,7 +27,7 @@ def encode_csv(header: Sequence[str], rows: Iterable[Sequence[object]], locale: 
     delimiter, decimal_separator = (";", ",") if locale in DECIMAL_COMMA_LOCALES else (",", ".")
 
     def format_cell(value: object) -> object:
-        if isinstance(value, Decimal | float):
+        if isinstance(value, (Decimal, float)):
             return str(value).replace(".", decimal_separator)
         return escape_formula(value) if isinstance(value, str) else value
 
