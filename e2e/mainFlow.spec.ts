@@ -1,3 +1,4 @@
+import { pressButton } from './support/controls';
 import { createEmail, expect, test } from './support/fixtures';
 
 test('sign up, pair a cabinet, see its climate and switch its light on', async ({

@@ -3,11 +3,15 @@ import axios from 'axios';
 import type {
   HotspotCredentials,
   HotspotGateway,
+  JoinFailure,
   JoinResult,
 } from '../../src/gateways/hotspotGateway';
 
 /** The first group of a setup code selects a pairing failure. */
-const MISSING_HOTSPOT_GROUP = 'XXX1';
+const JOIN_FAILURES_BY_GROUP: Record<string, JoinFailure | undefined> = {
+  XXX1: 'notJoined',
+  XXX5: 'locationDenied',
+};
 const FAULTS_BY_GROUP: Record<string, object | undefined> = {
   XXX2: { rejectPassword: true },
   XXX3: { cloudUnreachable: true },
@@ -18,7 +22,8 @@ const FAULTS_BY_GROUP: Record<string, object | undefined> = {
 export function createSimulatorHotspotGateway(apiUrl: string): HotspotGateway {
   async function joinHotspot({ ssid, passphrase }: HotspotCredentials): Promise<JoinResult> {
     const firstGroup = ssid.replace('Vitrine-', '');
-    if (firstGroup === MISSING_HOTSPOT_GROUP) return { failure: 'notJoined' };
+    const failure = JOIN_FAILURES_BY_GROUP[firstGroup];
+    if (failure) return { failure };
     const setupApiUrl = `${apiUrl}/dev/simulator/cabinets/${firstGroup}${passphrase}`;
     const faults = FAULTS_BY_GROUP[firstGroup];
     if (faults) await axios.patch(setupApiUrl, faults);

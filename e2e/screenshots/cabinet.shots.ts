@@ -116,6 +116,12 @@ test.describe('pairing', () => {
     await captureScreenshot(page, 'pairing-manual-join');
   });
 
+  test('location permission denied', async ({ page, t }) => {
+    await submitNetworkSteps(page, t, { setupCode: 'XXX5-0000-0000-0000' });
+    await page.getByRole('button', { name: t('common:retry') }).waitFor();
+    await captureScreenshot(page, 'pairing-location-denied');
+  });
+
   test('missing network', async ({ page, t }) => {
     await submitNetworkSteps(page, t, { setupCode: 'XXX4-0000-0000-0000' });
     await page.getByText(t('pairing:failures.UNKNOWN')).waitFor();

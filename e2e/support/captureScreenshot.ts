@@ -12,6 +12,8 @@ const ATTEMPT_INTERVAL_MS = 150;
  */
 export async function captureScreenshot(page: Page, name: string): Promise<void> {
   const outputPath = path.join(OUTPUT_DIRECTORY, test.info().project.name, `${name}.png`);
+  // A phone has no pointer, so no button may appear hovered.
+  await page.mouse.move(0, 0);
   let previousImage: Buffer | undefined;
   for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt += 1) {
     const image = await page.screenshot({ path: outputPath, animations: 'disabled' });

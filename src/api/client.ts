@@ -1,6 +1,6 @@
 import { create, isAxiosError } from 'axios';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 /** For photos, imports and exports, which a slow connection cannot transfer in 10 s. */
 export const FILE_TRANSFER_TIMEOUT_MS = 120_000;
 

@@ -2,7 +2,7 @@ import { isAxiosError } from 'axios';
 
 import type { ErrorCode, ErrorBody } from './schema';
 
-export function getErrorBody(error: unknown): ErrorBody | undefined {
+function getErrorBody(error: unknown): ErrorBody | undefined {
   if (!isAxiosError<ErrorBody | undefined>(error)) return undefined;
   const body = error.response?.data;
   // A reverse proxy's error page has no `code`.

@@ -10,7 +10,7 @@ import { apiClient } from '../api/client';
 import type { Cabinet } from '../api/schema';
 import { useIsOnline } from '../hooks/useIsOnline';
 
-export const CABINET_POLL_INTERVAL_MS = 15_000;
+const CABINET_POLL_INTERVAL_MS = 15_000;
 
 export const cabinetsQuery = queryOptions({
   queryKey: ['cabinets'],

@@ -14,7 +14,7 @@ interface ChartQuery {
   queryFn: () => Promise<Chart>;
 }
 
-export function createChartQuery(cabinetId: string, range: ChartRange): ChartQuery {
+function createChartQuery(cabinetId: string, range: ChartRange): ChartQuery {
   return {
     queryKey: ['charts', cabinetId, range],
     queryFn: async () =>

@@ -12,7 +12,7 @@ export const METRICS = ['temperature', 'humidity'] as const satisfies Metric[];
 
 const MISSING_VALUE_TEXT = '–';
 
-export function convertFromCelsius(tempC: number, unit: Unit): number {
+function convertFromCelsius(tempC: number, unit: Unit): number {
   return unit === 'F' ? tempC * 1.8 + 32 : tempC;
 }
 

@@ -5,7 +5,7 @@ import { useAnnouncement } from '../hooks/useAnnouncement';
 import { getTintColor, type ColorName } from '../theme/colors';
 import { radii, spacing } from '../theme/dimensions';
 import { Icon, type IconName } from './Icon';
-import { Column } from './layout';
+import { Row } from './layout';
 import { LinkButton } from './LinkButton';
 import { Text } from './Text';
 
@@ -21,14 +21,12 @@ export function Banner({ icon, message, color = 'primary', action }: Props): Rea
   return (
     <Container aria-live="polite" $color={color}>
       <Icon name={icon} color={color} size={22} />
-      <Column $fill>
-        <Text variant="detail">{message}</Text>
-      </Column>
-      {action && (
-        <ActionContainer>
-          <LinkButton {...action} />
-        </ActionContainer>
-      )}
+      <Row $fill $wrap>
+        <Message>
+          <Text variant="detail">{message}</Text>
+        </Message>
+        {action && <LinkButton {...action} />}
+      </Row>
     </Container>
   );
 }
@@ -42,6 +40,10 @@ const Container = styled.View<{ $color: ColorName }>`
   background-color: ${({ theme, $color }) => getTintColor(theme.colors[$color])};
 `;
 
-const ActionContainer = styled.View`
-  max-width: 40%;
+/** The action moves below the message when it would leave the message less than this width. */
+const Message = styled.View`
+  flex-grow: 1;
+  flex-shrink: 1;
+  flex-basis: 160px;
+  padding-right: ${spacing.sm}px;
 `;

@@ -1,8 +1,13 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import Svg, { Circle, G, Line, Path, Rect } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 
 import { getTintColor, type ColorName } from '../theme/colors';
+
+/** On a short screen, the illustration shrinks to keep the content below it in view. */
+const COMPACT_SCREEN_HEIGHT = 720;
+const COMPACT_SIZE = 104;
 
 interface Props {
   /** Colors the halo and the status light. */
@@ -12,8 +17,9 @@ interface Props {
 
 export function CabinetIllustration({ color = 'primary', size = 184 }: Props): ReactElement {
   const { colors } = useTheme();
+  const side = useWindowDimensions().height < COMPACT_SCREEN_HEIGHT ? COMPACT_SIZE : size;
   return (
-    <Svg aria-hidden width={size} height={size} viewBox="0 0 184 184">
+    <Svg aria-hidden width={side} height={side} viewBox="0 0 184 184">
       <Circle cx={92} cy={94} r={78} fill={getTintColor(colors[color])} />
       <G stroke={colors.text} strokeWidth={2.5} strokeLinecap="round">
         <Rect x={46} y={10} width={92} height={156} rx={13} fill={colors.surface} />

@@ -54,6 +54,8 @@ const Panel = styled.View<{ $bottomInset: number }>`
   gap: ${spacing.md}px;
   padding: ${spacing.lg}px ${sizes.screenMargin}px
     ${({ $bottomInset }) => $bottomInset + spacing.lg}px;
+  border: 1px solid ${({ theme }) => theme.colors.surfaceMuted};
+  border-bottom-width: 0px;
   border-top-left-radius: ${radii.sheet}px;
   border-top-right-radius: ${radii.sheet}px;
   background-color: ${({ theme }) => theme.colors.background};

@@ -17,7 +17,7 @@ export function getCurrencyDigits(currency: string): number {
 }
 
 /** Returns one subtotal per currency, in order of first appearance. */
-export function sumByCurrency(amounts: Iterable<Money>): Money[] {
+function sumByCurrency(amounts: Iterable<Money>): Money[] {
   const subtotals = new Map<string, Big>();
   for (const { amount, currency } of amounts) {
     subtotals.set(currency, subtotals.get(currency)?.plus(amount) ?? amount);

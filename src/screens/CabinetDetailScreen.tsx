@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePolledCabinets } from '../cabinets/cabinetQueries';
-import { CabinetFallbackScreen } from '../components/CabinetFallbackScreen';
+import { CabinetFallbackScreen } from '../components/cabinets/CabinetFallbackScreen';
 import { IconButton } from '../components/IconButton';
 import { ItemList } from '../components/items/ItemList';
 import { ScreenFrame } from '../components/Screen';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePolledCabinets } from '../cabinets/cabinetQueries';
-import { CabinetFallbackScreen } from '../components/CabinetFallbackScreen';
+import { CabinetFallbackScreen } from '../components/cabinets/CabinetFallbackScreen';
 import type { ScreenProps } from '../navigation/types';
 import { SettingsForm } from './cabinetSettings/SettingsForm';
 

@@ -44,7 +44,7 @@ export function HomeScreen(): ReactElement {
           {(cabinets) => (
             <CabinetSection
               cabinets={cabinets}
-              hasItems={Boolean(collectionQuery.data?.items.length)}
+              hasItems={collectionQuery.data?.items.length !== 0}
             />
           )}
         </QueryContent>

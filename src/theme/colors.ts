@@ -46,3 +46,8 @@ export const BACKDROP_COLOR = '#0C080599';
 export function getTintColor(color: string): string {
   return `${color}24`;
 }
+
+/** Returns a half-transparent version of a `#RRGGBB` color, for the track under a switch's thumb. */
+export function getTrackColor(color: string): string {
+  return `${color}80`;
+}

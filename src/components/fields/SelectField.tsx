@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { joinDetails } from '../../utils/details';
 import { OptionSheet, type Option } from '../OptionSheet';
 import type { FieldProps } from './Field';
 import { PickerField } from './PickerField';
@@ -24,7 +25,7 @@ export function SelectField<Value>(props: Props<Value>): ReactElement {
         icon="chevron-down"
         valueText={
           selectedOption
-            ? [selectedOption.label, selectedOption.description].filter(Boolean).join(' · ')
+            ? joinDetails(selectedOption.label, selectedOption.description)
             : t('choose')
         }
         isPlaceholder={!selectedOption}

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import type { CollectionTasting } from '../../sync/collection';
+import { joinDetails } from '../../utils/details';
 import { CategoryTile } from '../IconTile';
 import { UnsyncedLabel } from '../items/UnsyncedLabel';
 import { Column } from '../layout';
@@ -33,7 +34,7 @@ export const TastingRow = memo(function TastingRow(props: Props): ReactElement {
         <Column $gap="xs">
           {!hidesItem && (
             <Text variant="detail" color="textSecondary" numberOfLines={2}>
-              {[tasting.itemBrand, date].filter(Boolean).join(' · ')}
+              {joinDetails(tasting.itemBrand, date)}
             </Text>
           )}
           <RatingStars rating={tasting.rating} />

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { Cabinet } from '../../api/schema';
 import { useIsServerReachable } from '../../cabinets/cabinetQueries';
 import { getConnectionStatus } from '../../cabinets/cabinetStatus';
-import { ConnectionBanner } from '../../components/ConnectionBanner';
+import { ConnectionBanner } from '../../components/cabinets/ConnectionBanner';
 import { Column, Row } from '../../components/layout';
 import { ClimatePanel } from './ClimatePanel';
 import { LightControl } from './LightControl';

@@ -9,7 +9,7 @@ import {
   type ConnectionStatus,
 } from '../../cabinets/cabinetStatus';
 import { METRICS, useClimateFormat } from '../../cabinets/climateFormat';
-import { CabinetStatusLine } from '../../components/CabinetStatusLine';
+import { CabinetStatusLine } from '../../components/cabinets/CabinetStatusLine';
 import { Icon } from '../../components/Icon';
 import { Card, Row } from '../../components/layout';
 import { Text } from '../../components/Text';

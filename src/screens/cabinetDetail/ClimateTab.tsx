@@ -10,7 +10,7 @@ import { Card, Column } from '../../components/layout';
 import { QueryContent } from '../../components/QueryContent';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
-import { PLOT_HEIGHT } from './chartDimensions';
+import { PLOT_HEIGHT } from '../../components/charts/chartDimensions';
 import { HistoryCharts } from './HistoryCharts';
 
 function ChartSkeleton(): ReactElement {

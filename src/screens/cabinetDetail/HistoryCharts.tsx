@@ -7,8 +7,8 @@ import { findNearestDataPoint, getTimeTicks } from '../../cabinets/chartSeries';
 import { METRICS } from '../../cabinets/climateFormat';
 import { Column } from '../../components/layout';
 import { useFormatters } from '../../hooks/useFormatters';
-import { AxisLabel } from './AxisLabel';
-import { AXIS_LABEL_HEIGHT, VALUE_AXIS_WIDTH } from './chartDimensions';
+import { AxisLabel } from '../../components/charts/AxisLabel';
+import { AXIS_LABEL_HEIGHT, VALUE_AXIS_WIDTH } from '../../components/charts/chartDimensions';
 import { MetricChart } from './MetricChart';
 
 const SELECTION_TIMEOUT_MS = 6000;

@@ -17,8 +17,12 @@ import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getTintColor } from '../../theme/colors';
 import { radii, spacing } from '../../theme/dimensions';
-import { AxisLabel } from './AxisLabel';
-import { AXIS_LABEL_HEIGHT, PLOT_HEIGHT, VALUE_AXIS_WIDTH } from './chartDimensions';
+import { AxisLabel } from '../../components/charts/AxisLabel';
+import {
+  AXIS_LABEL_HEIGHT,
+  PLOT_HEIGHT,
+  VALUE_AXIS_WIDTH,
+} from '../../components/charts/chartDimensions';
 import { SeriesLine } from './SeriesLine';
 
 const MARKER_SIZE = 12;

@@ -3,7 +3,7 @@ import { LineChart } from 'react-native-gifted-charts';
 import styled, { useTheme } from 'styled-components/native';
 
 import type { SeriesPoint } from '../../cabinets/chartSeries';
-import { PLOT_HEIGHT } from './chartDimensions';
+import { PLOT_HEIGHT } from '../../components/charts/chartDimensions';
 
 /** The distance from gifted-charts' top edge to its `maxValue`. */
 const CHART_TOP_INSET = 9;

@@ -11,7 +11,7 @@ import { getConnectionStatus, getMetricValues } from '../../cabinets/cabinetStat
 import { METRICS } from '../../cabinets/climateFormat';
 import { useSettingsForm } from '../../cabinets/useSettingsForm';
 import { Button } from '../../components/Button';
-import { ConnectionBanner } from '../../components/ConnectionBanner';
+import { ConnectionBanner } from '../../components/cabinets/ConnectionBanner';
 import { FormTextField } from '../../components/fields/TextField';
 import { Card, Row } from '../../components/layout';
 import { Screen } from '../../components/Screen';

@@ -5,8 +5,6 @@ import styled from 'styled-components/native';
 import type { Unit } from '../../api/schema';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { SettingsGroup, SettingsRow } from '../../components/SettingsRow';
-import { getErrorMessage } from '../../i18n/errorMessages';
-import { showSnackbar } from '../../store/feedbackStore';
 import { usePreferencesStore } from '../../store/preferencesStore';
 import { useUpdateUser } from '../../users/userQueries';
 
@@ -15,8 +13,8 @@ const UNITS = ['C', 'F'] as const satisfies Unit[];
 /** Saves the account's temperature unit at once, independently of the form. */
 export function UnitRow(): ReactElement {
   const { t } = useTranslation('cabinets');
-  const savedUnit = usePreferencesStore((state) => state.unit);
-  const { mutate, isPending, variables } = useUpdateUser();
+  const currentUnit = usePreferencesStore((state) => state.unit);
+  const { mutate: updateUser } = useUpdateUser();
 
   return (
     <SettingsGroup>
@@ -28,10 +26,8 @@ export function UnitRow(): ReactElement {
             <SegmentedControl
               label={t('settings.unit')}
               options={UNITS.map((value) => ({ value, label: `°${value}` }))}
-              value={(isPending && variables.unit) || savedUnit}
-              onChange={(unit) =>
-                mutate({ unit }, { onError: (error) => showSnackbar(getErrorMessage(error)) })
-              }
+              value={currentUnit}
+              onChange={(unit) => updateUser({ unit })}
             />
           </ControlContainer>
         }

@@ -11,6 +11,7 @@ import { convertSubtotals, type Money } from '../../money/money';
 import { spacing } from '../../theme/dimensions';
 import { rateSchema, type RatesFormInput, type RatesFormOutput } from '../../users/exchangeRates';
 import { getToday } from '../../utils/dates';
+import { joinDetails } from '../../utils/details';
 
 interface Props {
   control: Control<RatesFormInput, unknown, RatesFormOutput>;
@@ -47,7 +48,7 @@ export function RateField(props: Props): ReactElement {
       control={control}
       name={fromCurrency}
       label={t('rates.label', { fromCurrency, toCurrency })}
-      hint={hintLines.join(' · ')}
+      hint={joinDetails(...hintLines)}
       keyboardType="decimal-pad"
       isMonospace
       trailing={

@@ -10,7 +10,7 @@ import {
   getMetricValues,
 } from '../../cabinets/cabinetStatus';
 import { METRICS, useClimateFormat } from '../../cabinets/climateFormat';
-import { CabinetStatusLine } from '../../components/CabinetStatusLine';
+import { CabinetStatusLine } from '../../components/cabinets/CabinetStatusLine';
 import { CategoryTile } from '../../components/IconTile';
 import { Column, Row } from '../../components/layout';
 import { ListRow } from '../../components/ListRow';

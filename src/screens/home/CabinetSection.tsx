@@ -15,6 +15,13 @@ export function CabinetSection(props: { cabinets: Cabinet[]; hasItems: boolean }
   const { t } = useTranslation(['home', 'items']);
   const navigation = useNavigation();
   const openAddCabinet = (): void => navigation.navigate('AddCabinet');
+  const importButton = (
+    <Button
+      variant="text"
+      label={t('items:importAction')}
+      onPress={() => navigation.navigate('Import')}
+    />
+  );
 
   if (cabinets.length === 0) {
     return (
@@ -31,11 +38,7 @@ export function CabinetSection(props: { cabinets: Cabinet[]; hasItems: boolean }
               label={t('empty.addItems')}
               onPress={() => navigation.navigate('ItemForm')}
             />
-            <Button
-              variant="text"
-              label={t('items:importAction')}
-              onPress={() => navigation.navigate('Import')}
-            />
+            {importButton}
           </>
         )}
       </EmptyState>
@@ -58,6 +61,16 @@ export function CabinetSection(props: { cabinets: Cabinet[]; hasItems: boolean }
       {cabinets.map((cabinet) => (
         <CabinetCard key={cabinet.id} cabinet={cabinet} />
       ))}
+      {!hasItems && (
+        <EmptyState illustration={null} message={t('items:empty')}>
+          <Button
+            variant="tonal"
+            label={t('empty.addFirstItem')}
+            onPress={() => navigation.navigate('ItemForm', { cabinetId: cabinets[0]?.id })}
+          />
+          {importButton}
+        </EmptyState>
+      )}
     </>
   );
 }

@@ -9,8 +9,8 @@ import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { formatPeriod } from '../../reports/periods';
 import { spacing } from '../../theme/dimensions';
-import { AxisLabel } from '../cabinetDetail/AxisLabel';
-import { AXIS_LABEL_HEIGHT } from '../cabinetDetail/chartDimensions';
+import { AxisLabel } from '../../components/charts/AxisLabel';
+import { AXIS_LABEL_HEIGHT } from '../../components/charts/chartDimensions';
 
 const MAX_BAR_HEIGHT = 84;
 const MIN_BAR_HEIGHT = 4;

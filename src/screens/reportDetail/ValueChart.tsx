@@ -7,8 +7,8 @@ import { useFormatters } from '../../hooks/useFormatters';
 import type { TimeAxis } from '../../reports/periods';
 import { createValueAxis } from '../../reports/valueTrend';
 import { spacing } from '../../theme/dimensions';
-import { AxisLabel } from '../cabinetDetail/AxisLabel';
-import { AXIS_LABEL_HEIGHT, PLOT_HEIGHT } from '../cabinetDetail/chartDimensions';
+import { AxisLabel } from '../../components/charts/AxisLabel';
+import { AXIS_LABEL_HEIGHT, PLOT_HEIGHT } from '../../components/charts/chartDimensions';
 
 const LABEL_CHARACTER_WIDTH = 7.3;
 const END_POINT_RADIUS = 4;

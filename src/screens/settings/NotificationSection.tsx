@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { User } from '../../api/schema';
-import { NotificationPermissionRow } from '../../components/NotificationPermissionRow';
+import { NotificationPermissionRow } from '../../components/reminders/NotificationPermissionRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SettingsGroup, SettingsRow } from '../../components/SettingsRow';
 import { Switch } from '../../components/Switch';

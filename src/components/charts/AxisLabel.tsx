@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { TextStyle } from 'react-native';
 
-import { Text } from '../../components/Text';
+import { Text } from '../Text';
 import { AXIS_LABEL_HEIGHT } from './chartDimensions';
 
 /** An absolutely positioned label. The chart's summary replaces it for screen readers. */

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ConnectionStatus } from '../cabinets/cabinetStatus';
-import { Banner } from './Banner';
+import type { ConnectionStatus } from '../../cabinets/cabinetStatus';
+import { Banner } from '../Banner';
 
 const STATUS_ICONS = {
   cabinetOffline: 'wifi-off',

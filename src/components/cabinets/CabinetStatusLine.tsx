@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 
-import type { Cabinet } from '../api/schema';
-import { getBreachDirection, type ConnectionStatus } from '../cabinets/cabinetStatus';
-import { METRICS } from '../cabinets/climateFormat';
-import { useCurrentTime } from '../hooks/useCurrentTime';
-import { useFormatters } from '../hooks/useFormatters';
-import { radii } from '../theme/dimensions';
-import { Column, Row } from './layout';
-import { Text } from './Text';
+import type { Cabinet } from '../../api/schema';
+import { getBreachDirection, type ConnectionStatus } from '../../cabinets/cabinetStatus';
+import { METRICS } from '../../cabinets/climateFormat';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useFormatters } from '../../hooks/useFormatters';
+import { radii } from '../../theme/dimensions';
+import { Column, Row } from '../layout';
+import { Text } from '../Text';
 
 const AGE_UPDATE_INTERVAL_MS = 5000;
 

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCabinets } from '../cabinets/cabinetQueries';
-import { Button } from './Button';
-import { CabinetIllustration } from './CabinetIllustration';
-import { EmptyState } from './EmptyState';
-import { QueryContent } from './QueryContent';
-import { Screen } from './Screen';
-import { CardSkeleton } from './Skeleton';
+import { useCabinets } from '../../cabinets/cabinetQueries';
+import { Button } from '../Button';
+import { CabinetIllustration } from '../CabinetIllustration';
+import { EmptyState } from '../EmptyState';
+import { QueryContent } from '../QueryContent';
+import { Screen } from '../Screen';
+import { CardSkeleton } from '../Skeleton';
 
 /** The loading, error and removed states of a screen whose cabinet is not in the cache. */
 export function CabinetFallbackScreen({ title }: { title: string }): ReactElement {

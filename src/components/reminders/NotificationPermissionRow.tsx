@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useNotificationPermission } from '../notifications/useNotificationPermission';
-import { SettingsRow } from './SettingsRow';
+import { useNotificationPermission } from '../../notifications/useNotificationPermission';
+import { SettingsRow } from '../SettingsRow';
 
 export function NotificationPermissionRow(): ReactElement {
   const { t } = useTranslation('reminders');
