@@ -6,6 +6,7 @@ import { createApp } from '../App';
 import { createDeviceGateways } from '../src/gateways/createDeviceGateways';
 import { createBrowserGateways } from './createBrowserGateways';
 import { createSimulatorHotspotGateway } from './fakes/simulatorHotspotGateway';
+import { keepCoveredScreensLaidOut } from './keepCoveredScreensLaidOut';
 
 declare global {
   /** Set by the end-to-end tests, whose server listens on a free port. */
@@ -20,6 +21,8 @@ function getApiUrl(): string {
 
 const apiUrl = globalThis.vitrineApiUrl ?? getApiUrl();
 const platformGateways = Platform.OS === 'web' ? createBrowserGateways() : createDeviceGateways();
+
+if (Platform.OS === 'web') keepCoveredScreensLaidOut();
 
 registerRootComponent(
   createApp({

@@ -11,6 +11,8 @@ import { Column } from './layout';
 import { useRefreshControl } from './useRefreshControl';
 
 const ACTION_BUTTON_CLEARANCE = 88;
+/** How far beyond the viewport rows are mounted. A search or sort renders each of them again. */
+const DRAW_DISTANCE = 200;
 
 interface Props<Row> extends Pick<FlashListProps<Row>, 'renderItem' | 'getItemType'> {
   rows: readonly Row[];
@@ -37,6 +39,7 @@ export function ScreenList<Row extends { id: string }>(props: Props<Row>): React
       <FlashList
         {...listProps}
         data={rows}
+        drawDistance={DRAW_DISTANCE}
         keyExtractor={getRowId}
         // By default, the list follows its first visible row to wherever a new sort order puts it.
         maintainVisibleContentPosition={{ disabled: true }}

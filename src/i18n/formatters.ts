@@ -1,6 +1,7 @@
 import moment from 'moment';
 
 import type { Locale } from '../api/schema';
+import { DATE_FORMAT } from '../utils/dates';
 import { i18n } from '.';
 import { getLanguageTag } from './deviceDefaults';
 
@@ -30,6 +31,13 @@ export interface Formatters {
   formatAge(instant: moment.MomentInput, currentTime: number): string;
 }
 
+/** Formatting the local wall-clock time as UTC keeps a cached format correct after travel. */
+function convertToWallClock(value: moment.MomentInput): Date {
+  // `Date` already reads a calendar date as UTC, and far faster than moment in a long list.
+  const isCalendarDate = typeof value === 'string' && value.length === DATE_FORMAT.length;
+  return isCalendarDate ? new Date(value) : moment(value).utc(true).toDate();
+}
+
 export function createFormatters(locale: Locale, languageTag = getLanguageTag(locale)): Formatters {
   const t = i18n.getFixedT(locale);
   const numberFormats = new Map<string, Intl.NumberFormat>();
@@ -55,8 +63,7 @@ export function createFormatters(locale: Locale, languageTag = getLanguageTag(lo
         dateFormats.get(formatName) ??
         new Intl.DateTimeFormat(languageTag, { ...DATE_FORMATS[formatName], timeZone: 'UTC' });
       dateFormats.set(formatName, dateFormat);
-      // Formatting the local wall-clock time as UTC keeps a cached format correct after travel.
-      return dateFormat.format(moment(value).utc(true).toDate());
+      return dateFormat.format(convertToWallClock(value));
     },
     formatAge(instant, currentTime) {
       const age = moment.duration(moment(currentTime).diff(instant));
