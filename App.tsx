@@ -35,7 +35,7 @@ export function createApp({ apiUrl, gateways }: AppOptions): ComponentType {
   return function App(): ReactElement | null {
     const [areFontsLoaded, fontError] = useFonts(fontAssets);
     const isSessionLoading = useAuthStore((state) => state.status === 'loading');
-    if (isSessionLoading || (!areFontsLoaded && !fontError)) return null;
+    if (isSessionLoading) return null;
 
     return (
       <GestureHandlerRootView style={{ flex: 1 }}>
@@ -45,7 +45,7 @@ export function createApp({ apiUrl, gateways }: AppOptions): ComponentType {
               <I18nextProvider i18n={i18n}>
                 <AppThemeProvider>
                   <DialogBackground>
-                    <AuthSwitch />
+                    <AuthSwitch areFontsLoading={!areFontsLoaded && !fontError} />
                   </DialogBackground>
                   <SnackbarHost />
                   <ConfirmationDialog />

@@ -145,3 +145,18 @@ test('after deletion, the same address signs up again and finds nothing', async 
   await expect(page.getByRole('button', { name: 'Add your first cabinet' })).toBeVisible();
   await expect(page.getByTestId('piece-count')).toHaveText(/^\D*0$/);
 });
+
+test('a phone clears its data when the account was deleted on another', async ({
+  page,
+  account,
+}) => {
+  await addItem(account);
+  await page.goto('/');
+  await expect.poll(() => listUserKeys(page, account.user.id)).not.toEqual([]);
+
+  await account.api.delete('/me');
+  await page.reload();
+
+  await expect(page.getByLabel('E-mail address')).toBeVisible();
+  await expect.poll(() => listUserKeys(page, account.user.id)).toEqual([]);
+});

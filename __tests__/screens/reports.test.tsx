@@ -99,3 +99,9 @@ test('the shop says "Coming soon"', async () => {
   await pressButton(/^Shop/);
   expect(screen.getByText('Coming soon')).toBeOnTheScreen();
 });
+
+test('a best tasting that this phone has not loaded cannot be opened', async () => {
+  await openReport(createReport({ bestTastings: [createTasting()] }));
+  expect(screen.getByTestId('tasting-row')).toHaveTextContent(/1964 Exclusivo/);
+  expect(screen.queryByRole('button', { name: /1964 Exclusivo/ })).toBeNull();
+});

@@ -9,7 +9,7 @@ export const apiClient = create({ timeout: REQUEST_TIMEOUT_MS });
 interface ApiClientOptions {
   apiUrl: string;
   getToken: () => string | undefined;
-  onUnauthorized: () => void;
+  onUnauthorized: (error: unknown) => void;
 }
 
 export function configureApiClient({ apiUrl, getToken, onUnauthorized }: ApiClientOptions): void {
@@ -34,7 +34,7 @@ export function configureApiClient({ apiUrl, getToken, onUnauthorized }: ApiClie
       error.response?.status === 401 &&
       error.config?.headers.Authorization === `Bearer ${getToken()}`
     ) {
-      onUnauthorized();
+      onUnauthorized(error);
     }
     throw error;
   });

@@ -2,10 +2,15 @@ import { create } from 'zustand';
 
 import type { StoredSession } from '../gateways/tokenStorageGateway';
 
+export interface SignOutReason {
+  isSessionExpired: boolean;
+  isAccountDeleted?: boolean;
+}
+
 export type AuthState =
   | { status: 'loading' }
   | { status: 'storageError' }
-  | { status: 'signedOut'; isSessionExpired: boolean }
+  | ({ status: 'signedOut' } & SignOutReason)
   | { status: 'signedIn'; session: StoredSession };
 
 export const useAuthStore = create<AuthState>(() => ({ status: 'loading' }));

@@ -1,9 +1,10 @@
 import { apiClient, configureApiClient } from '../api/client';
+import { getErrorCode } from '../api/errors';
 import type { SignInResult } from '../api/schema';
 import type { TokenStorageGateway } from '../gateways/tokenStorageGateway';
 import { getDeviceDefaults } from '../i18n/deviceDefaults';
 import { applyUserPreferences, usePreferencesStore } from '../store/preferencesStore';
-import { getSession, setAuthState } from './authStore';
+import { getSession, setAuthState, type SignOutReason } from './authStore';
 
 let tokenStorage: TokenStorageGateway;
 
@@ -12,7 +13,11 @@ export function configureSession(apiUrl: string, gateway: TokenStorageGateway): 
   configureApiClient({
     apiUrl,
     getToken: () => getSession()?.token,
-    onUnauthorized: () => void endSession({ isSessionExpired: true }),
+    onUnauthorized: (error) =>
+      void endSession({
+        isSessionExpired: true,
+        isAccountDeleted: getErrorCode(error) === 'ACCOUNT_DELETED',
+      }),
   });
 }
 
@@ -50,7 +55,7 @@ export async function revokeSession(): Promise<void> {
   await revocation;
 }
 
-export async function endSession(reason: { isSessionExpired: boolean }): Promise<void> {
+export async function endSession(reason: SignOutReason): Promise<void> {
   setAuthState({ status: 'signedOut', ...reason });
   await tokenStorage.deleteSession();
 }

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import type { ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { FAB } from 'react-native-paper';
@@ -55,20 +55,7 @@ export function ScreenList<Row extends { id: string }>(props: Props<Row>): React
           paddingBottom: bottomInset + (addAction ? ACTION_BUTTON_CLEARANCE : spacing.xl),
         }}
       />
-      {addAction && (
-        <FAB
-          icon="plus"
-          mode="flat"
-          accessibilityLabel={addAction.label}
-          onPress={addAction.onPress}
-          style={{
-            position: 'absolute',
-            right: sizes.screenMargin,
-            bottom: bottomInset + spacing.md,
-            borderRadius: radii.round,
-          }}
-        />
-      )}
+      {addAction && <AddButton {...addAction} bottomInset={bottomInset} />}
     </Column>
   );
 }
@@ -77,6 +64,28 @@ export function ScreenList<Row extends { id: string }>(props: Props<Row>): React
 function renderScrollView(props: ScrollViewProps): ReactElement {
   return <KeyboardAwareScrollView {...props} bottomOffset={2 * sizes.row} />;
 }
+
+const AddButton = memo(function AddButton(props: {
+  label: string;
+  onPress: () => void;
+  bottomInset: number;
+}): ReactElement {
+  const { label, onPress, bottomInset } = props;
+  return (
+    <FAB
+      icon="plus"
+      mode="flat"
+      accessibilityLabel={label}
+      onPress={onPress}
+      style={{
+        position: 'absolute',
+        right: sizes.screenMargin,
+        bottom: bottomInset + spacing.md,
+        borderRadius: radii.round,
+      }}
+    />
+  );
+});
 
 function getRowId(row: { id: string }): string {
   return row.id;

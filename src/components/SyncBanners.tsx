@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useQueuedEdits } from '../sync/SyncProvider';
+import { useQueuedEdits } from '../sync/CollectionProvider';
 import { Banner } from './Banner';
 import { OfflineBanner } from './OfflineBanner';
 

@@ -1,9 +1,11 @@
-import { convertSubtotals, type CurrencySettings, type Money } from '../money/money';
+import Big from 'big.js';
+
+import { findExchangeRate, type CurrencySettings } from '../money/money';
 import type { CollectionItem } from '../sync/collection';
 import { memoizeByReference } from '../utils/objects';
 import { compareText, createTextMatcher, normalizeText } from '../utils/text';
 import { getBrandKey } from './brands';
-import { calculateTotalValue } from './itemTotals';
+import { calculateScaledTotal } from './itemTotals';
 
 export const ITEM_SORT_ORDERS = ['newest', 'oldest', 'name', 'brand', 'value', 'quantity'] as const;
 export type ItemSortOrder = (typeof ITEM_SORT_ORDERS)[number];
@@ -42,21 +44,38 @@ const compareByDate: Comparator = (first, second) =>
 const compareByName: Comparator = (first, second) =>
   compareText(getNameKey(first), getNameKey(second));
 
+const RATE_SCALE = 1e12;
+
 /** Amounts are comparable only within a currency, so currencies without a rate form groups. */
-function createValueComparator(settings: CurrencySettings): Comparator {
+function sortByValue(items: CollectionItem[], settings: CurrencySettings): CollectionItem[] {
   const primaryCurrency = settings.displayCurrency ?? settings.currency;
-  const getValue = memoizeByReference((item: CollectionItem): Money => {
-    const value = calculateTotalValue(item);
-    if (!settings.displayCurrency || value.currency === primaryCurrency) return value;
-    return convertSubtotals([value], settings).amounts[0] ?? value;
-  });
-  return (firstItem, secondItem) => {
-    const first = getValue(firstItem);
-    const second = getValue(secondItem);
-    if (first.currency === second.currency) return second.amount.cmp(first.amount);
-    if (first.currency === primaryCurrency) return -1;
-    return second.currency === primaryCurrency ? 1 : compareText(first.currency, second.currency);
-  };
+  const conversions = new Map(
+    [...new Set(items.map(({ currency }) => currency))].map((currency) => {
+      const rate = findExchangeRate(currency, settings)?.rate;
+      const group = rate || currency === primaryCurrency ? '' : currency;
+      return [
+        currency,
+        {
+          group,
+          factor: BigInt(
+            Big(rate ?? 1)
+              .times(RATE_SCALE)
+              .toFixed(0),
+          ),
+        },
+      ];
+    }),
+  );
+  return items
+    .map((item) => {
+      const { group = '', factor = 1n } = conversions.get(item.currency) ?? {};
+      return { item, group, value: calculateScaledTotal(item) * factor };
+    })
+    .sort(
+      (first, second) =>
+        compareText(first.group, second.group) || Number(second.value - first.value),
+    )
+    .map(({ item }) => item);
 }
 
 export function sortItems(
@@ -64,13 +83,13 @@ export function sortItems(
   sortOrder: ItemSortOrder,
   settings: CurrencySettings,
 ): CollectionItem[] {
-  const comparators: Record<ItemSortOrder, Comparator> = {
+  if (sortOrder === 'value') return sortByValue(items, settings);
+  const comparators: Record<typeof sortOrder, Comparator> = {
     newest: (first, second) => compareByDate(second, first),
     oldest: compareByDate,
     name: compareByName,
     brand: (first, second) =>
       compareText(getBrandKey(first), getBrandKey(second)) || compareByName(first, second),
-    value: createValueComparator(settings),
     quantity: (first, second) => second.quantity - first.quantity,
   };
   return [...items].sort(comparators[sortOrder]);

@@ -10,10 +10,12 @@ type PricedItem = Pick<CollectionItem, 'quantity' | 'unitPrice' | 'currency'>;
 const SCALE_DIGITS = 4;
 
 /** Returns the total in units of 10^-4. Integers are as exact as `Big`, and far faster to sum. */
-const calculateScaledTotal = memoizeByReference(({ quantity, unitPrice }: PricedItem): bigint => {
-  const [integerPart, fractionPart = ''] = unitPrice.split('.');
-  return BigInt(`${integerPart}${fractionPart.padEnd(SCALE_DIGITS, '0')}`) * BigInt(quantity);
-});
+export const calculateScaledTotal = memoizeByReference(
+  ({ quantity, unitPrice }: PricedItem): bigint => {
+    const [integerPart, fractionPart = ''] = unitPrice.split('.');
+    return BigInt(`${integerPart}${fractionPart.padEnd(SCALE_DIGITS, '0')}`) * BigInt(quantity);
+  },
+);
 
 function convertToMoney(scaledAmount: bigint, currency: string): Money {
   return { amount: Big(`${scaledAmount}e-${SCALE_DIGITS}`), currency };

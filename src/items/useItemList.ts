@@ -1,9 +1,9 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { useCabinets } from '../cabinets/cabinetQueries';
 import { useCurrencySettings } from '../money/useCurrencySettings';
 import type { CollectionItem } from '../sync/collection';
-import { useCollection } from '../sync/SyncProvider';
+import { useCollection } from '../sync/CollectionProvider';
 import { filterItems, searchItems, sortItems, type ItemSortOrder } from './itemSelection';
 
 const FIXED_FILTER_KEYS = ['all', 'noCabinet', 'finished'];
@@ -26,9 +26,7 @@ export interface ItemListState {
 
 /** Lists the whole collection, or with `fixedCabinetId` the contents of one cabinet. */
 export function useItemList(fixedCabinetId?: string): ItemListState {
-  const latestItems = useCollection().data?.items;
-  // A form closes before the list behind it is sorted again. The first load is not deferred.
-  const allItems = useDeferredValue(latestItems) ?? latestItems;
+  const allItems = useCollection().data?.items;
   const { data: cabinets } = useCabinets();
   const currencySettings = useCurrencySettings();
   const [searchText, setSearchText] = useState('');

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { data as currencyRecords } from 'currency-codes';
 
-import type { User } from '../api/schema';
+import type { ExchangeRate, User } from '../api/schema';
 
 export interface Money {
   amount: Big;
@@ -34,16 +34,23 @@ export interface DisplayValue {
   rateDate: string | null;
 }
 
+/** Returns the user's rate from `currency` to the display currency, if there is one. */
+export function findExchangeRate(
+  currency: string,
+  { displayCurrency, exchangeRates }: CurrencySettings,
+): ExchangeRate | undefined {
+  return exchangeRates.find(
+    (rate) => rate.fromCurrency === currency && rate.toCurrency === displayCurrency,
+  );
+}
+
 /** Converts each subtotal that has a rate to the display currency. The others stay as they are. */
 export function convertSubtotals(subtotals: Money[], settings: CurrencySettings): DisplayValue {
-  const { displayCurrency, exchangeRates } = settings;
-  const primaryCurrency = displayCurrency ?? settings.currency;
+  const primaryCurrency = settings.displayCurrency ?? settings.currency;
   const rateDates: string[] = [];
 
   const convertedSubtotals = subtotals.map((subtotal) => {
-    const exchangeRate = exchangeRates.find(
-      (rate) => rate.fromCurrency === subtotal.currency && rate.toCurrency === displayCurrency,
-    );
+    const exchangeRate = findExchangeRate(subtotal.currency, settings);
     if (!exchangeRate) return subtotal;
     rateDates.push(exchangeRate.date);
     const amount = subtotal.amount.times(exchangeRate.rate);

@@ -16,7 +16,7 @@ import { RootNavigator } from './RootNavigator';
 import { SignInNavigator } from './SignInNavigator';
 
 /** Chooses the navigator. Each session has its own query client, so no data outlives it. */
-export function AuthSwitch(): ReactElement {
+export function AuthSwitch({ areFontsLoading }: { areFontsLoading: boolean }): ReactElement | null {
   const authState = useAuthStore();
   const [signInQueryClient] = useState(createQueryClient);
   useNativeAppearance();
@@ -25,12 +25,16 @@ export function AuthSwitch(): ReactElement {
   if (authState.status === 'signedIn') {
     return (
       <SyncProvider userId={authState.session.userId} renderError={renderStorageError}>
-        <NavigationRoot>
-          <RootNavigator />
-        </NavigationRoot>
+        {/* The cache is restored while the fonts load. */}
+        {!areFontsLoading && (
+          <NavigationRoot>
+            <RootNavigator />
+          </NavigationRoot>
+        )}
       </SyncProvider>
     );
   }
+  if (areFontsLoading) return null;
   if (authState.status === 'storageError') return renderStorageError(restoreSession);
   return (
     <QueryClientProvider client={signInQueryClient}>

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { useDeletedAccountCleanup } from '../auth/useDeletedAccountCleanup';
 import { LevelCelebration } from '../components/levels/LevelCelebration';
 import { useNotificationEvents } from '../notifications/useNotificationEvents';
 import { useReminderNotifications } from '../notifications/useReminderNotifications';
@@ -22,6 +23,7 @@ import { SettingsScreen } from '../screens/SettingsScreen';
 import { ShopScreen } from '../screens/ShopScreen';
 import { TastingFormScreen } from '../screens/TastingFormScreen';
 import { useUserPreferencesSync } from '../users/useUserPreferencesSync';
+import { renderScreenLayout } from './renderScreenLayout';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
 
@@ -37,9 +39,10 @@ function NotificationEffects(): null {
 /** `getComponent` defers each screen's module until the screen is first opened. */
 export function RootNavigator(): ReactElement {
   useUserPreferencesSync();
+  useDeletedAccountCleanup();
   return (
     <>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="AddCabinet" getComponent={() => AddCabinetScreen} />
         <Stack.Screen name="CabinetDetail" getComponent={() => CabinetDetailScreen} />

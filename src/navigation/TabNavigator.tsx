@@ -7,6 +7,7 @@ import { CollectionScreen } from '../screens/CollectionScreen';
 import { HomeScreen } from '../screens/HomeScreen';
 import { MoreScreen } from '../screens/MoreScreen';
 import { RemindersScreen } from '../screens/RemindersScreen';
+import { renderScreenLayout } from './renderScreenLayout';
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
 
@@ -23,7 +24,11 @@ export function TabNavigator(): ReactElement {
   };
 
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tab.Navigator
+      screenLayout={renderScreenLayout}
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       <Tab.Screen name="Home" getComponent={() => HomeScreen} options={{ title: t('tabs.home') }} />
       <Tab.Screen
         name="Collection"

@@ -9,7 +9,7 @@ import { ItemList } from '../components/items/ItemList';
 import { ScreenFrame } from '../components/Screen';
 import { SegmentedControl } from '../components/SegmentedControl';
 import { SyncBanners } from '../components/SyncBanners';
-import { useCollection } from '../sync/SyncProvider';
+import { useCollection } from '../sync/CollectionProvider';
 import { TastingList } from './collection/TastingList';
 
 const SEGMENTS = ['items', 'tastings'] as const;

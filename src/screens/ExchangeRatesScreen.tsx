@@ -9,7 +9,7 @@ import { Screen } from '../components/Screen';
 import { ListSkeleton } from '../components/Skeleton';
 import { useCurrencySettings } from '../money/useCurrencySettings';
 import type { ScreenProps } from '../navigation/types';
-import { useCollection } from '../sync/SyncProvider';
+import { useCollection } from '../sync/CollectionProvider';
 import { listSourceCurrencies } from '../users/exchangeRates';
 import { RatesForm } from './exchangeRates/RatesForm';
 

@@ -17,7 +17,7 @@ import { EXPORT_FILES, getReadingsFile, type ExportFile } from '../exports/expor
 import { useExport } from '../exports/useExport';
 import { useFormatters } from '../hooks/useFormatters';
 import { useIsOnline } from '../hooks/useIsOnline';
-import { useQueuedEdits } from '../sync/SyncProvider';
+import { useQueuedEdits } from '../sync/CollectionProvider';
 
 const BYTES_PER_MEGABYTE = 1_000_000;
 

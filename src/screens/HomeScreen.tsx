@@ -10,7 +10,7 @@ import { CardSkeleton, ListSkeleton } from '../components/Skeleton';
 import { SyncBanners } from '../components/SyncBanners';
 import { useRefetchActiveQueries } from '../hooks/useRefetchActiveQueries';
 import { calculateLevelProgress } from '../levels/levels';
-import { useCollection } from '../sync/SyncProvider';
+import { useCollection } from '../sync/CollectionProvider';
 import { useUser } from '../users/userQueries';
 import { CabinetSection } from './home/CabinetSection';
 import { CollectionSummary } from './home/CollectionSummary';

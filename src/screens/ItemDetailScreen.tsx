@@ -12,7 +12,7 @@ import { SectionHeader } from '../components/SectionHeader';
 import { CardSkeleton } from '../components/Skeleton';
 import { useTastingRenderer } from '../components/tastings/useTastingRenderer';
 import type { ScreenProps } from '../navigation/types';
-import { useCollection } from '../sync/SyncProvider';
+import { useCollection } from '../sync/CollectionProvider';
 import { calculateAverageRating, sortTastingsNewestFirst } from '../tastings/tastingSelection';
 import { ItemOverview } from './itemDetail/ItemOverview';
 

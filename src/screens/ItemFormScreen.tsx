@@ -27,7 +27,7 @@ import { useCurrencySettings } from '../money/useCurrencySettings';
 import type { ScreenProps } from '../navigation/types';
 import { requestConfirmation, showSnackbar } from '../store/feedbackStore';
 import type { CollectionItem } from '../sync/collection';
-import { useCollection } from '../sync/SyncProvider';
+import { useCollection } from '../sync/CollectionProvider';
 import { useEnqueueEdits } from '../sync/useEnqueueEdits';
 import { BrandField } from './itemForm/BrandField';
 import { PhotoField } from './itemForm/PhotoField';

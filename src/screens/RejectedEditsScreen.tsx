@@ -6,7 +6,7 @@ import { EmptyState } from '../components/EmptyState';
 import { IconTile } from '../components/IconTile';
 import { Screen } from '../components/Screen';
 import type { ScreenProps } from '../navigation/types';
-import { useQueuedEdits } from '../sync/SyncProvider';
+import { useQueuedEdits } from '../sync/CollectionProvider';
 import { RejectedEditCard } from './rejectedEdits/RejectedEditCard';
 
 export function RejectedEditsScreen({ navigation }: ScreenProps<'RejectedEdits'>): ReactElement {

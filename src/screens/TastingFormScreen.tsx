@@ -18,7 +18,7 @@ import { useCurrencySettings } from '../money/useCurrencySettings';
 import type { ScreenProps } from '../navigation/types';
 import { requestConfirmation } from '../store/feedbackStore';
 import type { CollectionTasting } from '../sync/collection';
-import { useCollection } from '../sync/SyncProvider';
+import { useCollection } from '../sync/CollectionProvider';
 import { useEnqueueEdits } from '../sync/useEnqueueEdits';
 import { createTastingEdits } from '../tastings/tastingEdits';
 import {

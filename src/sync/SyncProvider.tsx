@@ -1,33 +1,19 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {
-  QueryClientProvider,
-  useMutationState,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { QueryClientProvider } from '@tanstack/react-query';
 import {
   createContext,
   use,
   useEffect,
-  useMemo,
   useState,
   type PropsWithChildren,
-  type ReactElement,
   type ReactNode,
 } from 'react';
 
 import { useGateways } from '../gateways/gateways';
-import { applyEdits } from './applyEdits';
-import { collectionQuery, type Collection } from './collection';
-import { EDIT_MUTATION_KEY, getQueuedEdit } from './editMutations';
-import type { QueuedEdit } from './edits';
+import { CollectionProvider } from './CollectionProvider';
 import { openSyncSession, type SyncSession } from './syncSession';
 
-/** `data` includes the pending edits. */
-type CollectionState = Pick<UseQueryResult<Collection>, 'data' | 'error' | 'isPaused' | 'refetch'>;
-
 const SyncSessionContext = createContext<SyncSession | null>(null);
-const CollectionContext = createContext<CollectionState | null>(null);
 
 interface Props extends PropsWithChildren {
   userId: string;
@@ -61,42 +47,8 @@ export function SyncProvider({ userId, renderError, children }: Props): ReactNod
   );
 }
 
-/** Applies the pending edits once for all screens. */
-function CollectionProvider({ children }: PropsWithChildren): ReactElement {
-  const { data: serverCollection, error, isPaused, refetch } = useQuery(collectionQuery);
-  const pendingEdits = useQueuedEdits('pending');
-  const data = useMemo(
-    () => serverCollection && applyEdits(serverCollection, pendingEdits),
-    [serverCollection, pendingEdits],
-  );
-  const state = useMemo(
-    () => ({ data, error, isPaused, refetch }),
-    [data, error, isPaused, refetch],
-  );
-  return <CollectionContext value={state}>{children}</CollectionContext>;
-}
-
-export function useQueuedEdits(status: 'pending' | 'error'): QueuedEdit[] {
-  return useMutationState({
-    filters: { mutationKey: EDIT_MUTATION_KEY, status },
-    select: getQueuedEdit,
-  });
-}
-
-/** Returns the ids of the items and tastings that have a pending edit. */
-export function useUnsyncedIds(): Set<string> {
-  const pendingEdits = useQueuedEdits('pending');
-  return useMemo(() => new Set(pendingEdits.map(({ edit }) => edit.id)), [pendingEdits]);
-}
-
 export function useSyncSession(): SyncSession {
   const session = use(SyncSessionContext);
   if (!session) throw new Error('useSyncSession requires a SyncProvider');
   return session;
-}
-
-export function useCollection(): CollectionState {
-  const collection = use(CollectionContext);
-  if (!collection) throw new Error('useCollection requires a SyncProvider');
-  return collection;
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useCabinets } from '../../cabinets/cabinetQueries';
 import { useItemList } from '../../items/useItemList';
 import type { CollectionItem } from '../../sync/collection';
-import { useCollection, useUnsyncedIds } from '../../sync/SyncProvider';
+import { useCollection } from '../../sync/CollectionProvider';
 import { Button } from '../Button';
 import { CabinetIllustration } from '../CabinetIllustration';
 import { EmptyState } from '../EmptyState';
@@ -32,11 +32,14 @@ export function ItemList(props: Props): ReactElement {
   const { t } = useTranslation(['items', 'common']);
   const navigation = useNavigation();
   const collectionQuery = useCollection();
-  const unsyncedIds = useUnsyncedIds();
-  const { data: cabinets = [] } = useCabinets();
+  const { unsyncedIds } = collectionQuery;
+  const { data: cabinets } = useCabinets();
   const list = useItemList(cabinetId);
 
-  const openNewItem = (): void => navigation.navigate('ItemForm', { cabinetId: list.cabinetId });
+  const openNewItem = useCallback(
+    () => navigation.navigate('ItemForm', { cabinetId: list.cabinetId }),
+    [navigation, list.cabinetId],
+  );
   const openItem = useCallback(
     (itemId: string) => navigation.navigate('ItemDetail', { itemId }),
     [navigation],
@@ -51,7 +54,7 @@ export function ItemList(props: Props): ReactElement {
   const renderListHeader = (): ReactElement =>
     list.hasItems ? (
       <>
-        <ItemListControls list={list} cabinets={cabinetId ? [] : cabinets} />
+        <ItemListControls list={list} cabinets={cabinetId ? undefined : cabinets} />
         {list.items.length === 0 && (
           <EmptyState
             illustration={<IconTile icon="magnify" color="textSecondary" size={56} />}

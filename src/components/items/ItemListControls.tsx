@@ -11,18 +11,17 @@ import { formatMoney } from '../../money/formatMoney';
 import { convertSubtotals } from '../../money/money';
 import { useCurrencySettings } from '../../money/useCurrencySettings';
 import { spacing } from '../../theme/dimensions';
-import { Chip } from '../Chip';
-import { ChipRow } from '../ChipRow';
 import { SearchField } from '../fields/SearchField';
 import { IconButton } from '../IconButton';
 import { Row } from '../layout';
 import { OptionSheet } from '../OptionSheet';
 import { Text } from '../Text';
+import { ItemFilterChips } from './ItemFilterChips';
 
 interface Props {
   list: ItemListState;
   /** The cabinets to offer as filters. */
-  cabinets: Cabinet[];
+  cabinets?: Cabinet[];
 }
 
 export function ItemListControls({ list, cabinets }: Props): ReactElement {
@@ -31,12 +30,6 @@ export function ItemListControls({ list, cabinets }: Props): ReactElement {
   const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
   const { pieceCount, subtotals } = calculateTotals(list.items);
   const { amounts } = convertSubtotals(subtotals, useCurrencySettings());
-  const filterOptions = [
-    { key: 'all', label: t('filters.all') },
-    ...cabinets.map(({ id, name }) => ({ key: id, label: name })),
-    ...(cabinets.length > 0 ? [{ key: 'noCabinet', label: t('noCabinet') }] : []),
-    { key: 'finished', label: t('filters.finished') },
-  ];
 
   return (
     <>
@@ -52,16 +45,11 @@ export function ItemListControls({ list, cabinets }: Props): ReactElement {
           />
         }
       />
-      <ChipRow>
-        {filterOptions.map(({ key, label }) => (
-          <Chip
-            key={key}
-            label={label}
-            isSelected={key === list.filterKey}
-            onPress={() => list.setFilterKey(key)}
-          />
-        ))}
-      </ChipRow>
+      <ItemFilterChips
+        cabinets={cabinets}
+        filterKey={list.filterKey}
+        onChange={list.setFilterKey}
+      />
       {pieceCount > 0 && (
         <Summary testID="list-totals" $justify="space-between" $gap="md" $align="flex-start">
           <Text variant="detail" color="textSecondary" style={{ flexShrink: 0 }}>

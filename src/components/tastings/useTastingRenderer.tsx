@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
 
 import type { CollectionTasting } from '../../sync/collection';
-import { useUnsyncedIds } from '../../sync/SyncProvider';
+import { useCollection } from '../../sync/CollectionProvider';
 import { TastingRow } from './TastingRow';
 
 /** Returns the `renderItem` of a list whose tastings open their form when pressed. */
@@ -11,7 +11,7 @@ export function useTastingRenderer(options: {
 }): (info: { item: CollectionTasting }) => ReactElement {
   const { hidesItem } = options;
   const navigation = useNavigation();
-  const unsyncedIds = useUnsyncedIds();
+  const { unsyncedIds } = useCollection();
   const openTasting = useCallback(
     (tastingId: string) => navigation.navigate('TastingForm', { tastingId }),
     [navigation],

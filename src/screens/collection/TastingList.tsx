@@ -11,7 +11,7 @@ import { ScreenList } from '../../components/ScreenList';
 import { ListSkeleton } from '../../components/Skeleton';
 import { useTastingRenderer } from '../../components/tastings/useTastingRenderer';
 import type { Collection } from '../../sync/collection';
-import { useCollection } from '../../sync/SyncProvider';
+import { useCollection } from '../../sync/CollectionProvider';
 import { searchTastings, sortTastingsNewestFirst } from '../../tastings/tastingSelection';
 
 export function TastingList({ header }: { header: ReactNode }): ReactElement {

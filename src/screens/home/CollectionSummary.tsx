@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ValueAndCount } from '../../components/items/ValueAndCount';
@@ -15,8 +15,7 @@ import { BrandMixChart } from './BrandMixChart';
 export const CollectionSummary = memo(function CollectionSummary(props: {
   items: CollectionItem[];
 }): ReactElement {
-  // A form closes before the totals behind it are recalculated.
-  const items = useDeferredValue(props.items);
+  const { items } = props;
   const { t } = useTranslation('home');
   const formatters = useFormatters();
   const { pieceCount, subtotals } = calculateTotals(items);

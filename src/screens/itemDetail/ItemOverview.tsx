@@ -17,7 +17,7 @@ import { calculateStorageDuration } from '../../items/storageDuration';
 import { usePhotoSource } from '../../items/usePhotoSource';
 import { formatMoney } from '../../money/formatMoney';
 import type { CollectionItem } from '../../sync/collection';
-import { useUnsyncedIds } from '../../sync/SyncProvider';
+import { useCollection } from '../../sync/CollectionProvider';
 import { radii } from '../../theme/dimensions';
 import { getToday } from '../../utils/dates';
 
@@ -31,7 +31,7 @@ export function ItemOverview({ item, averageRating }: Props): ReactElement {
   const { colors } = useTheme();
   const formatters = useFormatters();
   const photoSource = usePhotoSource(item, 'full');
-  const isUnsynced = useUnsyncedIds().has(item.id);
+  const isUnsynced = useCollection().unsyncedIds.has(item.id);
   const cabinet = useCabinets().data?.find(({ id }) => id === item.cabinetId);
   const { unit, count } = calculateStorageDuration(item.storedAt, getToday());
 

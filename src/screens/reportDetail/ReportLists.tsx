@@ -11,6 +11,7 @@ import { Card, Row } from '../../components/layout';
 import { SectionHeader } from '../../components/SectionHeader';
 import { TastingRow } from '../../components/tastings/TastingRow';
 import { Text } from '../../components/Text';
+import { useCollection } from '../../sync/CollectionProvider';
 
 const COLLAPSED_ADDITION_COUNT = 5;
 
@@ -50,6 +51,10 @@ export function ReportBestTastings({ report }: { report: Report }): ReactElement
   const { bestTastings } = report;
   const { t } = useTranslation('reports');
   const navigation = useNavigation();
+  // A tasting from another phone can be in the report before it is in this phone's collection.
+  const knownIds = new Set(useCollection().data?.tastings.map(({ id }) => id));
+  const openTasting = (tastingId: string): void =>
+    navigation.navigate('TastingForm', { tastingId });
   return (
     <>
       <SectionHeader title={t('bestTastings.title')} />
@@ -60,7 +65,7 @@ export function ReportBestTastings({ report }: { report: Report }): ReactElement
         <TastingRow
           key={tasting.id}
           tasting={tasting}
-          onPress={(tastingId) => navigation.navigate('TastingForm', { tastingId })}
+          onPress={knownIds.has(tasting.id) ? openTasting : undefined}
         />
       ))}
     </>

@@ -7,7 +7,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { SettingsGroup, SettingsRow } from '../../components/SettingsRow';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getCurrencyOptions } from '../../money/currencyOptions';
-import { useCollection } from '../../sync/SyncProvider';
+import { useCollection } from '../../sync/CollectionProvider';
 import { findRate, listSourceCurrencies } from '../../users/exchangeRates';
 import { useUpdateUser } from '../../users/userQueries';
 import { OptionRow } from './OptionRow';
