@@ -21,6 +21,7 @@ MAX_FIELD_ERROR_COUNT = 20
 class ErrorCode(StrEnum):
     VALIDATION_FAILED = "VALIDATION_FAILED"
     UNAUTHORIZED = "UNAUTHORIZED"
+    ACCOUNT_DELETED = "ACCOUNT_DELETED"
     CODE_INCORRECT = "CODE_INCORRECT"
     CODE_EXPIRED = "CODE_EXPIRED"
     RATE_LIMITED = "RATE_LIMITED"
@@ -86,9 +87,9 @@ class NotFoundError(ApiError):
 
 
 class UnauthorizedError(ApiError):
-    def __init__(self, message: str) -> None:
+    def __init__(self, message: str, code: ErrorCode = ErrorCode.UNAUTHORIZED) -> None:
         headers = {"WWW-Authenticate": "Bearer"}
-        super().__init__(401, ErrorCode.UNAUTHORIZED, message, headers=headers)
+        super().__init__(401, code, message, headers=headers)
 
 
 class InvalidFieldsError(ApiError):

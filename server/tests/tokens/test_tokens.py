@@ -42,3 +42,17 @@ async def test_device_secret_is_not_a_user_token(cabinet):
 
 async def test_user_token_is_not_a_device_secret(cabinet):
     assert (await cabinet.owner.get("/device/commands")).status_code == 401
+
+
+async def test_token_of_a_deleted_account_names_the_deletion(owner, sign_in):
+    second_phone = await sign_in()
+
+    await owner.delete("/me")
+
+    assert get_error(await second_phone.get("/me")) == (401, "ACCOUNT_DELETED")
+
+
+async def test_revoked_token_does_not_claim_a_deletion(owner):
+    await owner.post("/auth/logout")
+
+    assert get_error(await owner.get("/me")) == (401, "UNAUTHORIZED")

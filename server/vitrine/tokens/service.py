@@ -9,8 +9,9 @@ from sqlalchemy import bindparam, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from vitrine.context import AppContext
-from vitrine.errors import UnauthorizedError
+from vitrine.errors import ErrorCode, UnauthorizedError
 from vitrine.tokens.models import TokenRow
+from vitrine.users.models import UserRow
 
 TOKEN_LIFETIME = timedelta(days=365)
 ALGORITHM = "HS256"
@@ -40,7 +41,7 @@ async def authenticate_token(context: AppContext, token: str) -> Identity:
             token,
             _load_key(context),
             algorithms=[ALGORITHM],
-            options={"require": ["jti"], "verify_exp": False},
+            options={"require": ["jti", "sub"], "verify_exp": False},
         )
     except jwt.InvalidTokenError:
         raise UnauthorizedError("bearer token is not a valid user token") from None
@@ -50,9 +51,12 @@ async def authenticate_token(context: AppContext, token: str) -> Identity:
     async with context.autocommit_engine.connect() as connection:
         parameters = {"token_id": token_id, "now": context.clock()}
         user_id = await connection.scalar(SELECT_OWNER_ID, parameters)
-    if user_id is None:
-        raise UnauthorizedError("bearer token is expired or revoked")
-    return Identity(user_id, token_id)
+        if user_id is not None:
+            return Identity(user_id, token_id)
+        # The app keeps its unsynced edits after any other 401, and deletes them after this one.
+        if not await connection.scalar(select(UserRow.id).where(UserRow.id == UUID(claims["sub"]))):
+            raise UnauthorizedError("the token's account was deleted", ErrorCode.ACCOUNT_DELETED)
+    raise UnauthorizedError("bearer token is expired or revoked")
 
 
 async def revoke_token(session: AsyncSession, token_id: UUID) -> None:
