@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTheme } from 'styled-components/native';
 
 import type { ColorName } from '../theme/colors';
@@ -13,7 +13,7 @@ interface Props {
 }
 
 /** A decorative icon. Its parent carries the label for screen readers. */
-export function Icon({ name, color = 'text', size = 24 }: Props): ReactElement {
+export const Icon = memo(function Icon({ name, color = 'text', size = 24 }: Props): ReactElement {
   const { colors } = useTheme();
   return <MaterialCommunityIcons aria-hidden name={name} size={size} color={colors[color]} />;
-}
+});

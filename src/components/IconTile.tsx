@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import styled from 'styled-components/native';
 
 import type { Category } from '../api/schema';
@@ -12,13 +12,17 @@ interface Props {
   size?: number;
 }
 
-export function IconTile({ icon, color = 'primary', size = 44 }: Props): ReactElement {
+export const IconTile = memo(function IconTile({
+  icon,
+  color = 'primary',
+  size = 44,
+}: Props): ReactElement {
   return (
     <Container $color={color} $size={size}>
       <Icon name={icon} color={color} size={Math.round(size * 0.52)} />
     </Container>
   );
-}
+});
 
 const CATEGORY_ICONS: Record<Category, IconName> = {
   cigar: 'cigar',

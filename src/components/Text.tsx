@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { TextProps as NativeTextProps } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 
@@ -11,7 +11,7 @@ export interface TextProps extends NativeTextProps {
   align?: 'left' | 'center' | 'right';
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   align,
@@ -27,7 +27,7 @@ export function Text({
       {...textProps}
     />
   );
-}
+});
 
 const StyledText = styled.Text<{ $textStyle: TextStyle; $color: string; $align?: string }>`
   flex-shrink: 1;

@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useCabinets } from '../cabinets/cabinetQueries';
 import { CATEGORIES } from '../cabinets/categories';
-import { Button } from '../components/Button';
 import { FormDateField } from '../components/fields/DateField';
 import { SelectField } from '../components/fields/SelectField';
 import { FormTextField } from '../components/fields/TextField';
 import { Column, Row } from '../components/layout';
+import { SaveButton } from '../components/SaveButton';
 import { Screen } from '../components/Screen';
 import { SegmentedControl } from '../components/SegmentedControl';
 import { SettingsGroup, SettingsRow } from '../components/SettingsRow';
@@ -71,9 +71,7 @@ export function ItemFormScreen({ route, navigation }: ScreenProps<'ItemForm'>): 
   return (
     <Screen
       title={t(initialItem ? 'editItem' : 'newItem')}
-      footer={
-        <Button label={t('common:save')} isLoading={formState.isSubmitting} onPress={saveItem} />
-      }
+      footer={<SaveButton control={control} onPress={saveItem} />}
     >
       <Row $gap="md" $align="flex-start">
         <PhotoField control={control} savedPhoto={initialItem ?? {}} />

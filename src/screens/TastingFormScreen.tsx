@@ -3,12 +3,12 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../components/Button';
 import { FormDateField } from '../components/fields/DateField';
 import { SelectField } from '../components/fields/SelectField';
 import { FormTextField } from '../components/fields/TextField';
 import { CategoryTile } from '../components/IconTile';
 import { ListRow } from '../components/ListRow';
+import { SaveButton } from '../components/SaveButton';
 import { Screen } from '../components/Screen';
 import { SettingsGroup, SettingsRow } from '../components/SettingsRow';
 import { Switch } from '../components/Switch';
@@ -81,9 +81,7 @@ export function TastingFormScreen({ route }: ScreenProps<'TastingForm'>): ReactE
   return (
     <Screen
       title={t(initialTasting ? 'editTasting' : 'newTasting')}
-      footer={
-        <Button label={t('common:save')} isLoading={formState.isSubmitting} onPress={saveTasting} />
-      }
+      footer={<SaveButton control={control} onPress={saveTasting} />}
     >
       {initialTasting ? (
         <ListRow

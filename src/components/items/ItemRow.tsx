@@ -8,6 +8,7 @@ import { calculateTotalValue } from '../../items/itemTotals';
 import type { ItemPhoto } from '../../items/usePhotoSource';
 import { formatMoney } from '../../money/formatMoney';
 import type { CollectionItem } from '../../sync/collection';
+import { joinDetails } from '../../utils/details';
 import { Column, Row } from '../layout';
 import { ListRow } from '../ListRow';
 import { Text } from '../Text';
@@ -58,7 +59,7 @@ export const ItemRow = memo(function ItemRow({ item, isUnsynced, onPress }: Prop
       subtitle={
         <Column>
           <Text variant="detail" color="textSecondary" numberOfLines={2}>
-            {item.brand ? t('brandAndCategory', { brand: item.brand, category }) : category}
+            {joinDetails(item.brand, category)}
           </Text>
           <Text variant="caption" color="textSecondary">
             {t('storedDate', { date: formatters.formatDate(item.storedAt) })}

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from 'styled-components/native';
 
@@ -26,7 +26,10 @@ interface Props {
   averageRating: number | null;
 }
 
-export function ItemOverview({ item, averageRating }: Props): ReactElement {
+export const ItemOverview = memo(function ItemOverview({
+  item,
+  averageRating,
+}: Props): ReactElement {
   const { t } = useTranslation(['items', 'tastings']);
   const { colors } = useTheme();
   const formatters = useFormatters();
@@ -97,4 +100,4 @@ export function ItemOverview({ item, averageRating }: Props): ReactElement {
       )}
     </>
   );
-}
+});
