@@ -7,7 +7,7 @@ import { Path } from 'react-native-svg';
 import {
   AXIS_LABEL_HEIGHT,
   VALUE_AXIS_WIDTH,
-} from '../../src/screens/cabinetDetail/chartDimensions';
+} from '../../src/components/charts/chartDimensions';
 import { getTintColor, lightColors } from '../../src/theme/colors';
 import { CABINET_URL, openCabinetDetail } from '../support/cabinets';
 import { createChart } from '../support/charts';
