@@ -4,10 +4,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { Path } from 'react-native-svg';
 
-import {
-  AXIS_LABEL_HEIGHT,
-  VALUE_AXIS_WIDTH,
-} from '../../src/components/charts/chartDimensions';
+import { AXIS_LABEL_HEIGHT, VALUE_AXIS_WIDTH } from '../../src/components/charts/chartDimensions';
 import { getTintColor, lightColors } from '../../src/theme/colors';
 import { CABINET_URL, openCabinetDetail } from '../support/cabinets';
 import { createChart } from '../support/charts';
