@@ -58,7 +58,8 @@ export async function renderApp(gatewayOverrides = {}) {
   // An empty collection, unless the test has registered its own first.
   new FakeCollectionApi(mockApi);
   const App = createApp({ apiUrl: API_URL, gateways });
-  render(<App />);
+  // On a phone, a string outside <Text> is an error.
+  render(<App />, { unstable_validateStringsRenderedWithinText: true });
   await advanceTime(10);
   return gateways;
 }

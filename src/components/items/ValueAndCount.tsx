@@ -55,7 +55,7 @@ export function ValueAndCount({ value, count }: Props): ReactElement {
             {countText}
           </Text>
         </Column>
-      </Row>{' '}
+      </Row>
       {furtherAmounts.map((amount) => (
         <Text key={amount} testID={value.testID} variant="numberSmall">
           {t('furtherAmount', { amount })}
