@@ -74,7 +74,16 @@ module.exports = defineConfig([
   },
   {
     files: ['src/**/*.tsx', 'App.tsx'],
-    rules: { 'react/jsx-no-literals': ['error', { noStrings: true, ignoreProps: true }] },
+    rules: {
+      'react/jsx-no-literals': ['error', { noStrings: true, ignoreProps: true }],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'JSXElement > JSXExpressionContainer > Literal[value=" "]',
+          message: 'On a phone, a space outside <Text> is an error.',
+        },
+      ],
+    },
   },
   {
     files: ['**/*.js', '**/*.mjs'],

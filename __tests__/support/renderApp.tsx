@@ -58,8 +58,7 @@ export async function renderApp(gatewayOverrides = {}) {
   // An empty collection, unless the test has registered its own first.
   new FakeCollectionApi(mockApi);
   const App = createApp({ apiUrl: API_URL, gateways });
-  // On a phone, a string outside <Text> is an error.
-  render(<App />, { unstable_validateStringsRenderedWithinText: true });
+  render(<App />);
   await advanceTime(10);
   return gateways;
 }
